@@ -1,0 +1,99 @@
+import { toIso } from './calendar';
+import { isFinal, type CheckRequest, type LostOffer, type RequestView } from './contract/requests';
+import {
+  involvedIn,
+  offerHeldBy,
+  openOffers,
+  warningsOf,
+  type Actor,
+  type Offer,
+  type RequestState,
+  type World,
+} from './dispatch/state';
+import { Refusal } from './refusal';
+import { NOTHING_RECENT } from './warnings';
+
+export interface Viewer extends Actor {
+  /** Is a coordinator of the request's team. */
+  coordinates: boolean;
+}
+
+type Moment = Omit<World, 'roster'>;
+
+export function maySee(request: RequestState, { user, coordinates }: Viewer): boolean {
+  return coordinates || involvedIn(request).includes(user.id);
+}
+
+/** May learn that the request exists: those who see it, and those who once held an offer. */
+export function mayKnowOf(request: RequestState, viewer: Viewer): boolean {
+  return (
+    maySee(request, viewer) ||
+    request.progress.offers.some(({ userId }) => userId === viewer.user.id)
+  );
+}
+
+function whyLost({ status, checkerId }: RequestState): LostOffer['lost'] {
+  if (checkerId) return 'taken';
+  return status === 'cancelled' || status === 'expired' ? status : 'moved_on';
+}
+
+function currentOffer(request: RequestState): Offer | undefined {
+  const { recipientRole } = request.progress;
+  const offers = openOffers(request).filter(({ role }) => role === (recipientRole ?? role));
+  return offers.find(({ confirmed }) => confirmed) ?? offers[0];
+}
+
+/** While open, as things are now. Afterwards, as they were: later events never change history. */
+function evidenceOf(
+  request: RequestState,
+  moment: Moment
+): Pick<CheckRequest, 'warnings' | 'recent'> {
+  if (request.progress.verdict) return request.progress.verdict;
+  const then = isFinal(request.status)
+    ? {
+        circumstances: { ...moment.circumstances, changed: false, recent: NOTHING_RECENT },
+        now: Date.parse(request.createdAt),
+      }
+    : moment;
+  return { warnings: warningsOf(request, then), recent: then.circumstances.recent };
+}
+
+/** The whole request, for a viewer who is known to be allowed to see it. */
+export function fullView(request: RequestState, viewer: Actor, moment: Moment): CheckRequest {
+  const { particulars, progress, dueAt, ...columns } = request;
+  const { requester, deviceId, ...sent } = particulars;
+  const { checker, verdict } = progress;
+  const { warnings, recent } = evidenceOf(request, moment);
+  const own = viewer.deviceId === deviceId ? undefined : offerHeldBy(request, viewer.user.id);
+  const shown = own ?? currentOffer(request);
+  return {
+    ...columns,
+    ...sent,
+    warnings,
+    recent,
+    requesterName: requester.displayName,
+    steps: progress.steps,
+    recipientRole: progress.recipientRole,
+    currentRecipientId: request.status === 'accepted' ? request.checkerId : (shown?.userId ?? null),
+    offeredAt: shown ? toIso(shown.offeredAt) : null,
+    offerEndsAt: shown ? toIso(shown.endsAt) : null,
+    offerId: own?.id ?? null,
+    checkerName: checker?.displayName ?? null,
+    checkerInvitedBy: checker?.invitedBy ?? null,
+    checkerPack: verdict?.pack ?? null,
+    rejectText: verdict?.text ?? null,
+    now: toIso(moment.now),
+  };
+}
+
+/** What this person may see of a request. For a stranger, it does not exist. */
+export function viewFor(request: RequestState, viewer: Viewer, moment: Moment): RequestView {
+  if (maySee(request, viewer)) return fullView(request, viewer, moment);
+  if (!mayKnowOf(request, viewer)) throw new Refusal('not_found');
+  return {
+    id: request.id,
+    lost: whyLost(request),
+    revision: request.revision,
+    now: toIso(moment.now),
+  };
+}

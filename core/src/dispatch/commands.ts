@@ -1,0 +1,166 @@
+import { toIso } from '../calendar';
+import { isFinal, type Administration, type Approval, type Rejection } from '../contract/requests';
+import { comparePack } from '../pack';
+import type { RefusalCode } from '../refusal';
+import { BLOCKING_WARNINGS, WARNINGS_TO_CONFIRM } from '../warnings';
+import { close, endOffer, withdrawOffers } from './offers';
+import {
+  offerHeldBy,
+  warningsOf,
+  type Actor,
+  type Progress,
+  type RequestState,
+  type World,
+} from './state';
+
+type Decision = ({ type: 'approve' } & Approval) | ({ type: 'reject' } & Rejection);
+
+/** Something that a person does to a request. */
+export type Action =
+  | Decision
+  | { type: 'confirm' | 'accept' | 'cancel' | 'sign_out' | 'retry_record' }
+  | { type: 'decline'; offerId?: string | null }
+  | ({ type: 'administer' } & Administration);
+
+/** A refusal, or nothing: the action was carried out, or had been already. */
+type Outcome = RefusalCode | void;
+
+const isSendingDevice = (request: RequestState, actor: Actor): boolean =>
+  actor.deviceId === request.particulars.deviceId;
+
+function confirm(draft: RequestState, actor: Actor): Outcome {
+  const offer = offerHeldBy(draft, actor.user.id);
+  if (offer && !isSendingDevice(draft, actor)) offer.confirmed = true;
+}
+
+function accept(draft: RequestState, actor: Actor, now: number): Outcome {
+  const { user } = actor;
+  if (user.id === draft.requesterId) return 'own_request';
+  if (isSendingDevice(draft, actor)) return 'same_device';
+  if (draft.checkerId) return draft.checkerId === user.id ? undefined : 'already_taken';
+  if (isFinal(draft.status)) return 'request_closed';
+  const offer = offerHeldBy(draft, user.id);
+  if (!offer) return 'offer_ended';
+
+  endOffer(draft, offer, 'accepted', now);
+  withdrawOffers(draft, now);
+  draft.status = 'accepted';
+  draft.checkerId = user.id;
+  draft.progress.checker = user;
+  draft.progress.recipientRole = offer.role;
+}
+
+function decline(
+  draft: RequestState,
+  actor: Actor,
+  offerId: string | null | undefined,
+  now: number
+): Outcome {
+  const { user } = actor;
+  if (user.id === draft.requesterId) return 'own_request';
+  if (isSendingDevice(draft, actor)) return 'same_device';
+  if (user.id === draft.checkerId) return 'already_taken';
+  if (!draft.progress.offers.some(({ userId }) => userId === user.id)) return 'offer_ended';
+  const offer = offerHeldBy(draft, user.id);
+  if (offer && (offerId ?? offer.id) === offer.id) endOffer(draft, offer, 'declined', now);
+}
+
+function cancel(draft: RequestState, { user }: Actor, now: number): Outcome {
+  if (user.id !== draft.requesterId) return 'requester_only';
+  if (isFinal(draft.status)) return draft.status === 'cancelled' ? undefined : 'request_closed';
+  if (draft.checkerId) return 'already_taken';
+  close(draft, 'cancelled', now);
+}
+
+function objectionTo(
+  { seen, seenLastDoseId }: Approval,
+  { warnings, recent }: NonNullable<Progress['verdict']>
+): Outcome {
+  const blocking = BLOCKING_WARNINGS.find((warning) => warnings.includes(warning));
+  if (blocking) return blocking;
+  const missedOne = warnings.some(
+    (warning) => WARNINGS_TO_CONFIRM.includes(warning) && !seen.includes(warning)
+  );
+  const sawOlderDose =
+    warnings.includes('too_soon') &&
+    seenLastDoseId &&
+    seenLastDoseId !== recent.lastDose?.requestId;
+  if (missedOne || sawOlderDose) return 'warning_unseen';
+}
+
+function decide(draft: RequestState, actor: Actor, decision: Decision, world: World): Outcome {
+  const status = decision.type === 'approve' ? 'approved' : 'rejected';
+  if (actor.user.id === draft.requesterId) return 'own_request';
+  const isChecker = actor.user.id === draft.checkerId;
+  if (isFinal(draft.status))
+    return isChecker && draft.status === status ? undefined : 'request_closed';
+  if (!isChecker) return 'checker_only';
+  if (isSendingDevice(draft, actor)) return 'same_device';
+
+  const pack = decision.packCode
+    ? comparePack(decision.packCode, draft.particulars.prescription.barcode)
+    : null;
+  const text = (decision.type === 'reject' && decision.text) || null;
+  const verdict = {
+    warnings: warningsOf(draft, world, pack),
+    recent: world.circumstances.recent,
+    pack,
+    text,
+  };
+  const objection = decision.type === 'approve' && objectionTo(decision, verdict);
+  if (objection) return objection;
+
+  close(draft, status, world.now);
+  draft.progress.verdict = verdict;
+  draft.rejectReason = decision.type === 'reject' ? decision.reason : null;
+  draft.recordSync = 'pending';
+}
+
+function administer(
+  draft: RequestState,
+  { user }: Actor,
+  { given, reason }: Administration,
+  now: number
+): Outcome {
+  if (user.id !== draft.requesterId) return 'requester_only';
+  if (draft.status !== 'approved') return 'not_approved';
+  if (draft.administration)
+    return draft.administration.given === given ? undefined : 'already_recorded';
+  draft.administration = { given, reason: (!given && reason) || null, at: toIso(now) };
+  draft.administrationSync = 'pending';
+}
+
+function retryRecord(draft: RequestState): Outcome {
+  if (!draft.recordSync) return 'nothing_to_store';
+  if (draft.recordSync === 'failed') draft.recordSync = 'pending';
+  if (draft.administrationSync === 'failed') draft.administrationSync = 'pending';
+  draft.recordFailure = null;
+}
+
+/** A checker who signs out frees the requester to send it again. */
+function signOut(draft: RequestState, { user }: Actor, now: number): Outcome {
+  if (draft.status === 'accepted' && draft.checkerId === user.id) close(draft, 'expired', now);
+}
+
+export function act(draft: RequestState, actor: Actor, action: Action, world: World): Outcome {
+  const { now } = world;
+  switch (action.type) {
+    case 'confirm':
+      return confirm(draft, actor);
+    case 'accept':
+      return accept(draft, actor, now);
+    case 'decline':
+      return decline(draft, actor, action.offerId, now);
+    case 'cancel':
+      return cancel(draft, actor, now);
+    case 'approve':
+    case 'reject':
+      return decide(draft, actor, action, world);
+    case 'administer':
+      return administer(draft, actor, action, now);
+    case 'retry_record':
+      return retryRecord(draft);
+    case 'sign_out':
+      return signOut(draft, actor, now);
+  }
+}
