@@ -1,4 +1,5 @@
 import { toIso } from './calendar';
+import type { Role } from './contract/people';
 import { isFinal, type CheckRequest, type LostOffer, type RequestView } from './contract/requests';
 import {
   involvedIn,
@@ -19,6 +20,12 @@ export interface Viewer extends Actor {
 }
 
 type Moment = Omit<World, 'roster'>;
+
+/** For someone outside a team, its things do not exist. */
+export function requireRole(needed: 'member' | 'coordinator', role: Role | undefined): void {
+  if (!role) throw new Refusal('not_found');
+  if (needed === 'coordinator' && role !== 'coordinator') throw new Refusal('coordinator_only');
+}
 
 export function maySee(request: RequestState, { user, coordinates }: Viewer): boolean {
   return coordinates || involvedIn(request).includes(user.id);

@@ -79,14 +79,17 @@ export class Refusal extends Error {
 
   constructor(
     readonly code: RefusalCode,
-    readonly field?: string
+    readonly field?: string,
+    /** The request that a reused idempotency key already made. */
+    readonly requestId?: string
   ) {
     const [status, message] = REFUSALS[code];
     super(field ? `${field}: ${message}` : message);
     this.status = status;
   }
 
-  toJSON(): { code: RefusalCode; message: string; field?: string } {
-    return { code: this.code, message: this.message, field: this.field };
+  toJSON(): { code: RefusalCode; message: string; field?: string; requestId?: string } {
+    const { code, message, field, requestId } = this;
+    return { code, message, field, requestId };
   }
 }

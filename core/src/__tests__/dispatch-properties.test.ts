@@ -21,7 +21,7 @@ const event = fc.oneof(
         'approve',
         'reject',
         'cancel',
-        'sign_out'
+        'signed_out'
       ),
       deviceId: fc.constantFrom(undefined, undefined, undefined, 'anna-phone', 'ward-tablet'),
     }),

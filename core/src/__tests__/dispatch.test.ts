@@ -199,7 +199,7 @@ describe('deciding', () => {
   });
 
   test('it expires at once when the checker signs out or is removed', () => {
-    expect(accepted().act('karin', 'sign_out').request.status).toBe('expired');
+    expect(accepted().act('karin', 'signed_out').request.status).toBe('expired');
     const it = accepted();
     it.person('karin').role = null;
     expect(it.act('karin', 'approve').request.status).toBe('expired');

@@ -61,6 +61,15 @@ const actor = (id, deviceId = `${id}-phone`) => ({
   deviceId,
 });
 
+function command(userId, type, { deviceId = `${userId}-phone`, ...rest } = {}) {
+  if (type === 'confirm' || type === 'signed_out') return { type, userId, deviceId };
+  return {
+    type: 'act',
+    actor: actor(userId, deviceId),
+    action: { type, checks: ALL_TICKED, seen: [], ...rest },
+  };
+}
+
 /** Anna has just sent a request to these people. */
 export function ward(people, { timeoutSec = 40, confirming = true, input = {} } = {}) {
   const world = {
@@ -87,15 +96,8 @@ export function ward(people, { timeoutSec = 40, confirming = true, input = {} } 
       ),
     view: (name, coordinates = false) =>
       viewFor(it.request, { ...actor(name), coordinates }, world),
-    tick: () => keep(dispatch(it.request, 'tick', world)),
-    act: (name, type, { deviceId, ...rest } = {}) =>
-      keep(
-        dispatch(
-          it.request,
-          { actor: actor(name, deviceId), action: { type, checks: ALL_TICKED, seen: [], ...rest } },
-          world
-        )
-      ),
+    tick: () => keep(dispatch(it.request, { type: 'tick' }, world)),
+    act: (name, type, details) => keep(dispatch(it.request, command(name, type, details), world)),
     /** Moves the clock without firing a timer, as in an outage. */
     jumpTo(seconds) {
       world.now = START + Math.round(seconds * 1000);

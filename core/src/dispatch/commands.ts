@@ -18,19 +18,25 @@ type Decision = ({ type: 'approve' } & Approval) | ({ type: 'reject' } & Rejecti
 /** Something that a person does to a request. */
 export type Action =
   | Decision
-  | { type: 'confirm' | 'accept' | 'cancel' | 'sign_out' | 'retry_record' }
+  | { type: 'accept' | 'cancel' | 'retry_record' }
   | { type: 'decline'; offerId?: string | null }
   | ({ type: 'administer' } & Administration);
+
+export type Command =
+  | { type: 'act'; actor: Actor; action: Action }
+  | { type: 'confirm'; userId: string; deviceId: string }
+  | { type: 'signed_out'; userId: string }
+  | { type: 'tick' };
 
 /** A refusal, or nothing: the action was carried out, or had been already. */
 type Outcome = RefusalCode | void;
 
-const isSendingDevice = (request: RequestState, actor: Actor): boolean =>
-  actor.deviceId === request.particulars.deviceId;
+const isSendingDevice = (request: RequestState, { deviceId }: { deviceId: string }): boolean =>
+  deviceId === request.particulars.deviceId;
 
-function confirm(draft: RequestState, actor: Actor): Outcome {
-  const offer = offerHeldBy(draft, actor.user.id);
-  if (offer && !isSendingDevice(draft, actor)) offer.confirmed = true;
+function confirm(draft: RequestState, device: { userId: string; deviceId: string }): Outcome {
+  const offer = offerHeldBy(draft, device.userId);
+  if (offer && !isSendingDevice(draft, device)) offer.confirmed = true;
 }
 
 function accept(draft: RequestState, actor: Actor, now: number): Outcome {
@@ -138,15 +144,20 @@ function retryRecord(draft: RequestState): Outcome {
 }
 
 /** A checker who signs out frees the requester to send it again. */
-function signOut(draft: RequestState, { user }: Actor, now: number): Outcome {
-  if (draft.status === 'accepted' && draft.checkerId === user.id) close(draft, 'expired', now);
+function signOut(draft: RequestState, userId: string, now: number): Outcome {
+  if (draft.status === 'accepted' && draft.checkerId === userId) close(draft, 'expired', now);
 }
 
-export function act(draft: RequestState, actor: Actor, action: Action, world: World): Outcome {
+export function carryOut(
+  draft: RequestState,
+  command: Exclude<Command, { type: 'tick' }>,
+  world: World
+): Outcome {
   const { now } = world;
+  if (command.type === 'confirm') return confirm(draft, command);
+  if (command.type === 'signed_out') return signOut(draft, command.userId, now);
+  const { actor, action } = command;
   switch (action.type) {
-    case 'confirm':
-      return confirm(draft, actor);
     case 'accept':
       return accept(draft, actor, now);
     case 'decline':
@@ -160,7 +171,5 @@ export function act(draft: RequestState, actor: Actor, action: Action, world: Wo
       return administer(draft, actor, action, now);
     case 'retry_record':
       return retryRecord(draft);
-    case 'sign_out':
-      return signOut(draft, actor, now);
   }
 }

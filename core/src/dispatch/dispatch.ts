@@ -1,11 +1,9 @@
 import type { RefusalCode } from '../refusal';
 import { advance } from './advance';
-import { act, type Action } from './commands';
+import { carryOut, type Action, type Command } from './commands';
 import { involvedIn, type Actor, type Delivery, type RequestState, type World } from './state';
 
-export type { Action };
-
-export type Command = 'tick' | { actor: Actor; action: Action };
+export type { Action, Command };
 
 export interface Transition {
   request: RequestState;
@@ -29,18 +27,22 @@ function appearance({ status, progress, recordSync, administrationSync }: Reques
   ].join();
 }
 
+export function offerDelivery({ id, particulars }: RequestState, userId: string): Delivery {
+  return {
+    userId,
+    message: { type: 'offer', requestId: id },
+    exceptDeviceId: particulars.deviceId,
+  };
+}
+
 function deliveriesFor(before: RequestState, after: RequestState): Delivery[] {
-  const { id: requestId, particulars, progress } = after;
+  const { id: requestId, progress } = after;
   const offered = progress.offers
     .slice(before.progress.offers.length)
     .filter(({ ended }) => !ended)
     .map(({ userId }) => userId);
   return [
-    ...offered.map((userId): Delivery => ({
-      userId,
-      message: { type: 'offer', requestId },
-      exceptDeviceId: particulars.deviceId,
-    })),
+    ...offered.map((userId) => offerDelivery(after, userId)),
     ...involvedIn(before)
       .filter((userId) => !offered.includes(userId))
       .map((userId): Delivery => ({ userId, message: { type: 'changed', requestId } })),
@@ -62,9 +64,9 @@ export function dispatch(before: RequestState, command: Command, world: World): 
   advance(request, world);
   let refusal: RefusalCode | null = null;
   let acted = false;
-  if (command !== 'tick') {
+  if (command.type !== 'tick') {
     const caughtUp = appearance(request);
-    refusal = act(request, command.actor, command.action, world) ?? null;
+    refusal = carryOut(request, command, world) ?? null;
     acted = appearance(request) !== caughtUp;
     advance(request, world);
   }

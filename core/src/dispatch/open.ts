@@ -83,5 +83,5 @@ export function openRequest(submission: Submission, world: World): Transition {
     },
     progress: { offers: [], steps: [], recipientRole: null, checker: null, verdict: null },
   };
-  return dispatch(request, 'tick', world);
+  return dispatch(request, { type: 'tick' }, world);
 }

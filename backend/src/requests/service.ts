@@ -1,0 +1,115 @@
+import {
+  dispatch,
+  fullView,
+  mayKnowOf,
+  maySee,
+  NOTHING_RECENT,
+  Refusal,
+  type Action,
+  type AuditAction,
+  type CheckRequest,
+  type Command,
+  type Transition,
+  type World,
+} from '@duovink/core';
+import { asViewer, type Caller } from '../auth/repository';
+import type { Store } from '../context';
+import { transaction, type Db } from '../database/database';
+import {
+  lockClientOf,
+  lockOpenRequestsOf,
+  lockRequests,
+  type LockedRequest,
+  type StoredRequest,
+} from './repository';
+import { updateRequests, type Change } from './writer';
+
+const LOGGED_AS: Record<Action['type'], AuditAction> = {
+  accept: 'request_accepted',
+  decline: 'request_declined',
+  cancel: 'request_cancelled',
+  approve: 'request_approved',
+  reject: 'request_rejected',
+  administer: 'dose_recorded',
+  retry_record: 'record_retried',
+};
+
+export function momentOf(
+  { settings, clock }: Store,
+  { changed, recent }: Omit<StoredRequest, 'request'>
+): Omit<World, 'roster'> {
+  return {
+    circumstances: { changed, recent: recent ?? NOTHING_RECENT, timeZone: settings.TIME_ZONE },
+    now: clock.now(),
+  };
+}
+
+/** Reads the clock after the lock was won, so that time spent waiting for it counts. */
+export function applyRules(
+  store: Store,
+  locked: LockedRequest,
+  command: Command
+): Change & Transition {
+  const { request, roster, courseId } = locked;
+  return {
+    ...dispatch(request, command, { ...momentOf(store, locked), roster }),
+    before: request,
+    courseId,
+  };
+}
+
+/** Carries out what a person does to a request, or throws why it cannot be done. */
+export async function perform(
+  store: Store,
+  caller: Caller,
+  id: string,
+  action: Action
+): Promise<CheckRequest> {
+  const { locked, outcome } = await transaction(store.db, async (tx) => {
+    if (action.type === 'approve' || action.type === 'administer') await lockClientOf(tx, id);
+    const [row] = await lockRequests(tx, [id], store.clock.now());
+    // A former holder may still try to answer the offer, and is told why that is too late.
+    const isAllowed = action.type === 'accept' || action.type === 'decline' ? mayKnowOf : maySee;
+    if (!row || !isAllowed(row.request, asViewer(caller, row.request.teamId)))
+      throw new Refusal('not_found');
+    const change = applyRules(store, row, { type: 'act', actor: caller, action });
+    const event = change.acted
+      ? { action: LOGGED_AS[action.type], actorId: caller.user.id }
+      : undefined;
+    if (change.request.revision !== row.request.revision)
+      await updateRequests(tx, [{ ...change, event }], store.clock.now());
+    return { locked: row, outcome: change };
+  });
+  if (outcome.refusal) throw new Refusal(outcome.refusal);
+  return fullView(outcome.request, caller, momentOf(store, locked));
+}
+
+export function confirmOffer(
+  store: Store,
+  { userId, deviceId }: { userId: string; deviceId: string },
+  id: string
+): Promise<void> {
+  return transaction(store.db, async (tx) => {
+    const rows = await lockRequests(tx, [id], store.clock.now());
+    await updateRequests(
+      tx,
+      rows.map((row) => applyRules(store, row, { type: 'confirm', userId, deviceId })),
+      store.clock.now()
+    );
+  });
+}
+
+/** Runs the rules on a person's open requests, in the transaction that changed their standing. */
+export async function reconsiderFor(
+  store: Store,
+  tx: Db,
+  userId: string,
+  type: 'tick' | 'signed_out' = 'tick'
+): Promise<void> {
+  const rows = await lockOpenRequestsOf(tx, [userId], store.clock.now());
+  await updateRequests(
+    tx,
+    rows.map((row) => applyRules(store, row, { type, userId })),
+    store.clock.now()
+  );
+}

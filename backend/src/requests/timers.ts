@@ -1,0 +1,88 @@
+import { TIMING, toIso } from '@duovink/core';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { transaction, type Db } from '../database/database';
+import { isPassing } from '../database/errors';
+import { startLoop, type Loop } from '../loop';
+import { lockDueRequests, lockRequests, nextDueTime, type LockedRequest } from './repository';
+import { requests } from './schema';
+import { applyRules } from './service';
+import { updateRequests } from './writer';
+
+const BATCH = 100;
+// Another replica may set an earlier timer while this one sleeps.
+const LONGEST_SLEEP_MS = 250;
+
+function tick(
+  context: Context,
+  lock: (tx: Db) => Promise<LockedRequest[]>
+): Promise<LockedRequest[]> {
+  return transaction(context.db, async (tx) => {
+    const rows = await lock(tx);
+    await updateRequests(
+      tx,
+      rows.map((row) => applyRules(context, row, { type: 'tick' })),
+      context.clock.now()
+    );
+    return rows;
+  });
+}
+
+/** A request on which the rules throw is tried again later, and still expires on time. */
+async function setAside({ db, clock }: Context, id: string): Promise<void> {
+  const now = clock.now();
+  await db.execute(sql`update requests set due_at = least(deadline_at, ${toIso(now + TIMING.lookAgain)})
+    where id = ${id} and due_at <= ${toIso(now)}`);
+  await db.execute(sql`update requests set status = 'expired', resolved_at = deadline_at, due_at = null, revision = revision + 1
+    where id = ${id} and resolved_at is null and deadline_at <= ${toIso(now)}`);
+}
+
+/** After a batch failed, so that one bad row cannot jam the others. */
+async function tickOneByOne(context: Context): Promise<void> {
+  const { db, clock, log } = context;
+  const due = await db
+    .select({ id: requests.id })
+    .from(requests)
+    .where(sql`due_at <= ${toIso(clock.now())}`)
+    .orderBy(requests.dueAt)
+    .limit(BATCH)
+    .for('update', { skipLocked: true });
+  for (const { id } of due) {
+    try {
+      await tick(context, (tx) => lockRequests(tx, [id], clock.now()));
+    } catch (err) {
+      if (isPassing(err)) throw err;
+      log.error({ err, requestId: id }, 'the rules failed on a request');
+      await setAside(context, id);
+    }
+  }
+}
+
+/** Applies one batch of what has fallen due, and says whether it found any. */
+export async function fireDueTimers(
+  context: Context,
+  onFired?: (lateMs: number) => void
+): Promise<boolean> {
+  try {
+    const rows = await tick(context, (tx) => lockDueRequests(tx, context.clock.now(), BATCH));
+    for (const { request } of rows)
+      onFired?.(context.clock.now() - Date.parse(String(request.dueAt)));
+    return rows.length > 0;
+  } catch (error) {
+    if (isPassing(error)) throw error;
+    await tickOneByOne(context);
+    return true;
+  }
+}
+
+export function startTimers(context: Context, onFired: (lateMs: number) => void): Loop {
+  let dueAt = Infinity;
+  return startLoop('timers', context.log, async () => {
+    const fired = dueAt > context.clock.now() || (await fireDueTimers(context, onFired));
+    dueAt = await nextDueTime(context.db);
+    const wait = dueAt - context.clock.now();
+    // Due but locked: someone else is on it. The longer they take, the less often we look.
+    if (!fired && wait <= 0) return Math.min(1 - wait / 4, 20);
+    return Math.min(wait, LONGEST_SLEEP_MS);
+  });
+}

@@ -1,0 +1,4 @@
+import { test } from '../support/api-test';
+import { contractSuite } from './suite';
+
+contractSuite(test);
