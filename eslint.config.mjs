@@ -25,6 +25,13 @@ export default defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
@@ -50,6 +57,9 @@ export default defineConfig([
       message: 'core does no I/O.',
     }),
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // A fixture that needs no others must still destructure its first argument.
+  { files: tests, rules: { 'no-empty-pattern': 'off' } },
   { files: ['backend/**'], rules: forbid(workspace('mobile')) },
   { files: ['mobile/**'], rules: forbid(workspace('backend'), platform) },
   {

@@ -29,7 +29,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text NOT NULL,
-	"language" text DEFAULT 'nl' NOT NULL,
+	"language" text,
 	"phone" text,
 	"password_hash" text,
 	"invited_by" text,

@@ -41,7 +41,7 @@ program
   .description('make an account; reads its password from standard input')
   .requiredOption('--email <address>')
   .requiredOption('--name <name>')
-  .option('--language <nl|en>', 'of the app and of mail', 'nl')
+  .option('--language <nl|en>', "of the app and of mail; by default that of the person's phone")
   .action(async (options) => {
     const password = await readPassword();
     await withStore((store) => createUser(store, { ...options, password }));

@@ -45,6 +45,15 @@ export function wallClock(instant: number, timeZone: string): WallClock {
   return zone.last.clock;
 }
 
+/** The instant at which the wall shows this. Of an hour that comes twice, it gives the later. */
+export function instantOf({ date, time }: WallClock, timeZone: string): number {
+  const asUtc = (clock: WallClock): number => Date.parse(`${clock.date}T${clock.time}:00Z`);
+  const wanted = asUtc({ date, time });
+  const correct = (guess: number): number => guess + wanted - asUtc(wallClock(guess, timeZone));
+  // Twice, because the first guess may lie across a clock change.
+  return correct(correct(wanted));
+}
+
 export function toIso(instant: number): string {
   return new Date(instant).toISOString();
 }

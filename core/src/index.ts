@@ -18,6 +18,7 @@ export * from './membership';
 export * from './pack';
 export * from './refusal';
 export * from './roster';
+export * from './typed';
 export * from './units';
 export * from './vocabulary';
 export * from './warnings';

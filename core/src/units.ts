@@ -43,7 +43,7 @@ export function knownUnit(text: string): string | undefined {
 }
 
 export function isSameUnit(a: string, b: string): boolean {
-  return (knownUnit(a) ?? a) === (knownUnit(b) ?? b);
+  return formatUnit(a, 'en') === formatUnit(b, 'en');
 }
 
 export function formatUnit(unit: string, language: Language, amount?: number): string {

@@ -1,7 +1,13 @@
 import { clockDistance, wallClock } from './calendar';
 import type { Prescription } from './contract/clients';
 import type { Route } from './contract/fields';
-import { warningSchema, type Pack, type Recent, type Warning } from './contract/requests';
+import {
+  warningSchema,
+  type Pack,
+  type Recent,
+  type Right,
+  type Warning,
+} from './contract/requests';
 import { DAY, HOUR, LIMITS, TIMING } from './limits';
 import { isExpired } from './pack';
 
@@ -38,12 +44,14 @@ export const WARNINGS_TO_CONFIRM: readonly Warning[] = [
   'other_request_open',
 ];
 
-export const DOSE_WARNINGS: readonly Warning[] = [
-  'dose_tenfold_high',
-  'dose_tenfold_low',
-  'dose_out_of_range',
-  'dose_differs',
-];
+/** The warnings that mean "this differs from the prescription", for each thing that is ticked. */
+export const WARNINGS_ABOUT: Record<Right, readonly Warning[]> = {
+  client: [],
+  medicine: ['different_product'],
+  dose: ['dose_tenfold_high', 'dose_tenfold_low', 'dose_out_of_range', 'dose_differs'],
+  route: ['route_differs'],
+  time: ['far_from_prescribed_time', 'planned_for_another_time'],
+};
 
 export function isInForce(
   { active, endsOn }: Pick<Prescription, 'active' | 'endsOn'>,

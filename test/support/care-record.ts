@@ -26,3 +26,10 @@ export async function startFaultyCareRecord() {
       (await record.entries()).filter(({ identifier }) => identifier[0].value === id),
   };
 }
+
+/** As a fixture, for Vitest and Playwright alike. */
+export async function provideCareRecord({}, provide) {
+  const record = await startFaultyCareRecord();
+  await provide(record);
+  await record.stop();
+}

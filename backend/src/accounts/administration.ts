@@ -18,7 +18,7 @@ const newUserSchema = z.object({
   email: emailSchema,
   name: lineSchema(),
   password: newPasswordSchema,
-  language: languageSchema.default('nl'),
+  language: languageSchema.optional(),
 });
 
 /** Also completes the account of someone who was only invited. */

@@ -1,4 +1,4 @@
-import type { Account } from '../auth/repository';
+import { toUser, type Account } from '../auth/repository';
 import type { Code } from './codes';
 import type { Mail } from './mailer';
 
@@ -35,7 +35,7 @@ export function codeMail(
   publicUrl: string | undefined,
   inviter?: string
 ): Mail {
-  const words = WORDS[account.language];
+  const words = WORDS[toUser(account).language];
   const paragraphs = [
     inviter ? words.invited(inviter) : words.asked,
     `${words.code}: ${code}`,

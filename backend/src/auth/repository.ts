@@ -25,7 +25,7 @@ export function toUser(
   { id, displayName, email, language, phone }: Account,
   pushToken: string | null = null
 ): User {
-  return { id, displayName, email, language, phone, pushToken };
+  return { id, displayName, email, language: language ?? 'nl', phone, pushToken };
 }
 
 const selectCallers = perConnection((db) =>

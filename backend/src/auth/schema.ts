@@ -6,7 +6,8 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   displayName: text().notNull(),
-  language: text().$type<Language>().notNull().default('nl'),
+  /** Null until someone chooses one. */
+  language: text().$type<Language>(),
   phone: text(),
   /** Null while the person is only invited. */
   passwordHash: text(),

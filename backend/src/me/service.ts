@@ -19,6 +19,7 @@ export async function describeMe(
     user: toUser(account, registration?.pushToken),
     teams: await listTeamsOf(db, user.id, clock.now()),
     shifts: await listShifts(db, { userId: user.id }, clock.now()),
+    languageChosen: account.language !== null,
     timeZone: settings.TIME_ZONE,
     now: toIso(clock.now()),
   };

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
 import { toGtin } from '../pack';
 import {
   dateSchema,
@@ -116,8 +115,7 @@ export const IMPORT_CAUSES = {
   row_damaged: 'This row has a stray quote or more cells than the header',
   text_damaged: 'Characters were lost when this file was saved; save it as xlsx or CSV UTF-8',
   number_damaged: 'Excel shortened this number; format the column as text and type it again',
-  date_ambiguous: 'Day and month could be swapped; write it as 31-12-1940',
-  year_two_digits: 'Write the year with four digits',
+
   unit_unknown: 'This unit is not known',
   route_unknown: 'This route is not known',
   yes_or_no: 'Write yes or no',

@@ -70,6 +70,7 @@ export const meSchema = z.object({
     })
   ),
   shifts: z.array(shiftSchema),
+  languageChosen: z.boolean().describe('False while the language is only the default.'),
   timeZone: z.string().describe('The zone of prescribed times and calendar days.'),
   now: instantSchema,
 });

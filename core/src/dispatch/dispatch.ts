@@ -1,7 +1,7 @@
 import type { RefusalCode } from '../refusal';
 import { advance } from './advance';
 import { carryOut, type Action, type Command } from './commands';
-import { involvedIn, type Actor, type Delivery, type RequestState, type World } from './state';
+import { involvedIn, type Delivery, type RequestState, type World } from './state';
 
 export type { Action, Command };
 

@@ -1,0 +1,1 @@
+module.exports = require('@duovink/mobile/babel.config.cjs');

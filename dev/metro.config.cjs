@@ -1,0 +1,1 @@
+module.exports = require('@duovink/mobile/metro.shared.cjs')(__dirname);

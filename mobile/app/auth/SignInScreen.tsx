@@ -1,0 +1,44 @@
+import { signInSchema } from '@duovink/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { LanguageChoice } from '../../components/LanguageChoice';
+import { Button } from '../../components/ui/Button';
+import { EMAIL_INPUT, Field } from '../../components/ui/Field';
+import { Failure, Notice } from '../../components/ui/Notice';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useStores';
+import { useT } from '../../hooks/useWords';
+
+export function SignInScreen(): ReactNode {
+  const t = useT();
+  const { signIn, wasEnded } = useSession((state) => state);
+  const form = useSchemaForm(signInSchema, { email: '', password: '' }, signIn);
+  return (
+    <AuthLayout title="Duovink" note={t('auth.tagline')}>
+      {wasEnded && !form.formState.isSubmitted && (
+        <Notice title={t('errors.sign_in_failed')} body={t('errors.signed_out')} />
+      )}
+      <Field
+        form={form}
+        name="email"
+        label={t('auth.email')}
+        {...EMAIL_INPUT}
+        autoComplete="username"
+      />
+      <Field
+        form={form}
+        name="password"
+        label={t('auth.password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+      />
+      <Failure error={form.failure} />
+      <Button large label={t('auth.signIn')} busy={form.busy} onPress={form.submit} />
+      <View className="grow items-center justify-end">
+        <LanguageChoice />
+      </View>
+    </AuthLayout>
+  );
+}

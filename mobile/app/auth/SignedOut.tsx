@@ -1,0 +1,1 @@
+export { SignInScreen as SignedOut } from './SignInScreen';

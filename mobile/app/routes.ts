@@ -1,0 +1,27 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Tabs = { Home: undefined };
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<Tabs> | undefined;
+  /** `from`: an earlier request that fills in the form. */
+  NewRequest: { from?: string } | undefined;
+  /** `as`: opened from a history, or in place of a corrected Send. */
+  Request: { id: string; as?: 'record' | 'earlier' };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** Addresses hold ids only, since a browser keeps its history. */
+export const LINKING: LinkingOptions<Routes> = {
+  prefixes: ['duovink://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '' } },
+      NewRequest: 'new',
+      Request: 'requests/:id',
+    },
+  },
+};

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useT } from '../../hooks/useWords';
+import { Button } from '../ui/Button';
+import { Pills } from '../ui/Choice';
+import { Field, type Bound } from '../ui/Field';
+import { Failure } from '../ui/Notice';
+import { ButtonRow } from '../ui/Screen';
+
+/** Free text, with the usual answers one tap away. */
+export function ReasonText<Values extends FieldValues, Valid>({
+  form,
+  name,
+  suggestions,
+}: Bound<Values, Valid> & { suggestions: string[] }): ReactNode {
+  const t = useT();
+  const { field } = useController({ control: form.control, name });
+  return (
+    <>
+      <Field form={form} name={name} label={t('result.reason')} />
+      <Pills<string>
+        label={t('result.usualReasons')}
+        options={suggestions}
+        labelOf={String}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </>
+  );
+}
+
+interface ActionsProps {
+  form: { failure: unknown; busy: boolean; submit(): void };
+  label: string;
+  look?: 'danger';
+  disabled?: boolean;
+  onBack(): void;
+}
+
+export function ReasonActions({ form, onBack, ...confirm }: ActionsProps): ReactNode {
+  return (
+    <>
+      <Failure error={form.failure} />
+      <ButtonRow>
+        <Button
+          large
+          className="grow"
+          look="secondary"
+          label={useT()('common.goBack')}
+          onPress={onBack}
+        />
+        <Button large className="grow-[2]" busy={form.busy} onPress={form.submit} {...confirm} />
+      </ButtonRow>
+    </>
+  );
+}

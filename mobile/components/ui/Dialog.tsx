@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useChange } from '../../hooks/useServerData';
+import { useT } from '../../hooks/useWords';
+import { Button, IconButton } from './Button';
+import { Failure } from './Notice';
+import { PoliteModal } from './PoliteModal';
+import { BottomInset, COLUMN } from './Screen';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Dialog({ title, onClose, children }: Props): ReactNode {
+  const t = useT();
+  return (
+    <PoliteModal label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-black/50 pt-16">
+        <View className={`${COLUMN} shrink rounded-t-3xl bg-white`}>
+          <View className="flex-row items-center justify-between gap-3 p-4">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-3 px-4 pb-4">{children}</View>
+          </ScrollView>
+          <BottomInset />
+        </View>
+      </KeyboardAvoidingView>
+    </PoliteModal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'children'> {
+  body: string;
+  action: string;
+  onConfirm(): unknown;
+}
+
+export function Confirm({ title, body, action, onConfirm, onClose }: ConfirmProps): ReactNode {
+  const t = useT();
+  const confirm = useChange(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text color="ink-soft">{body}</Text>
+      <Failure error={confirm.error} />
+      <Button look="danger" label={action} busy={confirm.isPending} onPress={confirm.mutate} />
+      <Button look="secondary" label={t('common.goBack')} onPress={onClose} />
+    </Dialog>
+  );
+}

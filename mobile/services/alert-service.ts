@@ -1,0 +1,79 @@
+import { isFinal, type RequestView } from '@duovink/core';
+import type { Translate } from '../locales';
+import { checksOf, offersIn, type RequestStore } from '../stores/request-store';
+import type { SessionStore } from '../stores/session-store';
+import { inBackground } from '../utils/in-background';
+import type { Platform, SystemNotice } from './platform';
+import type { ServerClock } from './server-clock';
+
+interface Needs {
+  platform: Platform;
+  session: SessionStore;
+  requests: RequestStore;
+  clock: ServerClock;
+  t: Translate;
+  isOnScreen(): boolean;
+}
+
+/** Rings for as long as there is an offer, and tells the requester her outcome. No notice names a client. */
+export function startAlerts({
+  platform: { notifier, ringer },
+  session,
+  requests,
+  clock,
+  t,
+  isOnScreen,
+}: Needs): void {
+  let announced = new Set<string>();
+  let nextLook: ReturnType<typeof setTimeout> | undefined;
+
+  function notify(notice: SystemNotice): void {
+    inBackground(notifier.show(notice, t('alerts.channel')));
+  }
+
+  function followOffers(): void {
+    const { views } = requests.getState();
+    const timeLeft = ({ offerEndsAt }: { offerEndsAt: string | null }): number =>
+      Date.parse(offerEndsAt ?? '') - clock.now();
+    const offers = offersIn(views).filter((offer) => timeLeft(offer) > 0);
+    const current = new Set(offers.map(({ id }) => id));
+    const isChecking = checksOf(views, session.getState().me?.user.id).length > 0;
+
+    for (const requestId of announced) {
+      if (!current.has(requestId)) inBackground(notifier.dismiss(requestId));
+    }
+    for (const requestId of current) {
+      if (announced.has(requestId)) continue;
+      notify({ title: t('alerts.offerTitle'), body: t('alerts.offerBody'), requestId });
+      if (isChecking) ringer.signal('attention');
+    }
+    announced = current;
+    ringer.setRinging(offers.length > 0 && !isChecking);
+
+    // Without a connection, nobody would tell us to stop.
+    clearTimeout(nextLook);
+    if (offers.length > 0) nextLook = setTimeout(followOffers, Math.min(...offers.map(timeLeft)));
+  }
+
+  function followOutcome(view: RequestView, before: RequestView | undefined): void {
+    if ('lost' in view || view.requesterId !== session.getState().me?.user.id) return;
+    const justEnded =
+      before && 'status' in before && !isFinal(before.status) && isFinal(view.status);
+    if (!justEnded || view.status === 'cancelled') return;
+    ringer.signal(view.status === 'approved' ? 'approved' : 'attention');
+    // "Approved" without a client and a dose could be taken for another request's answer.
+    if (!isOnScreen())
+      notify({
+        title: t('alerts.outcomeTitle'),
+        body: t('alerts.outcomeBody'),
+        requestId: view.id,
+      });
+  }
+
+  requests.subscribe(({ views }, previous) => {
+    if (views === previous.views) return;
+    followOffers();
+    for (const view of Object.values(views)) followOutcome(view, previous.views[view.id]);
+  });
+  notifier.onTap((requestId) => requests.setState({ wanted: requestId }));
+}
