@@ -4,6 +4,7 @@ import { lastingId } from '@duovink/mobile/platform/lasting-id';
 import { secrets } from '@duovink/mobile/platform/secrets';
 import { createStores } from '@duovink/mobile/stores/create-stores';
 import { registerRootComponent } from 'expo';
+import { startDemo } from './demo/start-demo';
 import { createDevNotifier } from './notifier';
 
 const platform = createPlatform({
@@ -13,4 +14,6 @@ const platform = createPlatform({
   notifier: createDevNotifier(),
 });
 
-registerRootComponent(createApp(createStores(platform)));
+const start = process.env.EXPO_PUBLIC_BACKEND === 'memory' ? startDemo : createStores;
+
+registerRootComponent(createApp(start(platform)));

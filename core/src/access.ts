@@ -1,6 +1,7 @@
 import { toIso } from './calendar';
 import type { Role } from './contract/people';
 import { isFinal, type CheckRequest, type LostOffer, type RequestView } from './contract/requests';
+import type { Action } from './dispatch/commands';
 import {
   involvedIn,
   offerHeldBy,
@@ -32,11 +33,16 @@ export function maySee(request: RequestState, { user, coordinates }: Viewer): bo
 }
 
 /** May learn that the request exists: those who see it, and those who once held an offer. */
-export function mayKnowOf(request: RequestState, viewer: Viewer): boolean {
+function mayKnowOf(request: RequestState, viewer: Viewer): boolean {
   return (
     maySee(request, viewer) ||
     request.progress.offers.some(({ userId }) => userId === viewer.user.id)
   );
+}
+
+/** A former holder may still try to answer the offer, and is told why that is too late. */
+export function mayAct(request: RequestState, viewer: Viewer, { type }: Action): boolean {
+  return (type === 'accept' || type === 'decline' ? mayKnowOf : maySee)(request, viewer);
 }
 
 function whyLost({ status, checkerId }: RequestState): LostOffer['lost'] {

@@ -1,7 +1,7 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type Tabs = { Home: undefined };
+export type Tabs = { Home: undefined; History: undefined; Team: undefined };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<Tabs> | undefined;
@@ -9,6 +9,7 @@ export type Routes = {
   NewRequest: { from?: string } | undefined;
   /** `as`: opened from a history, or in place of a corrected Send. */
   Request: { id: string; as?: 'record' | 'earlier' };
+  Settings: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
@@ -19,7 +20,8 @@ export const LINKING: LinkingOptions<Routes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '' } },
+      Tabs: { screens: { Home: '', History: 'history', Team: 'team' } },
+      Settings: 'settings',
       NewRequest: 'new',
       Request: 'requests/:id',
     },

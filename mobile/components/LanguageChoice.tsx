@@ -5,7 +5,7 @@ import { useLanguage, useT } from '../hooks/useWords';
 import { Pills } from './ui/Choice';
 
 // Each in its own language, so that it can be found from the other.
-const NAMES = { nl: 'Nederlands', en: 'English' };
+export const LANGUAGE_NAMES = { nl: 'Nederlands', en: 'English' };
 
 export function LanguageChoice(): ReactNode {
   const choose = useSession((state) => state.chooseLanguage);
@@ -13,7 +13,7 @@ export function LanguageChoice(): ReactNode {
     <Pills
       label={useT()('common.language')}
       options={languageSchema.options}
-      labelOf={(language) => NAMES[language]}
+      labelOf={(language) => LANGUAGE_NAMES[language]}
       value={useLanguage()}
       onChange={choose}
     />

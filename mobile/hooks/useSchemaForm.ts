@@ -26,7 +26,7 @@ export interface SchemaForm<Typed extends FieldValues, Valid> extends UseFormRet
 export function useSchemaForm<Typed extends FieldValues, Valid>(
   schema: z.ZodType<Valid, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
-  save: (values: Valid) => Promise<unknown>
+  save: (values: Valid, clear: () => void) => Promise<unknown>
 ): SchemaForm<Typed, Valid> {
   const form = useForm<Typed, unknown, Valid>({ resolver: zodResolver(schema), defaultValues });
   const [failure, setFailure] = useState<unknown>(null);
@@ -36,7 +36,7 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
 
   async function trySave(values: Valid): Promise<void> {
     try {
-      await save(values);
+      await save(values, () => form.reset());
     } catch (error) {
       const field = error instanceof BackendError && error.details.field;
       if (field && field in form.getValues())

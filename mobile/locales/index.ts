@@ -4,9 +4,11 @@ import { checking } from './checking';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
+import { personal } from './personal';
 import { requesting } from './requesting';
+import { team } from './team';
 
-const TOPICS = [VOCABULARY, common, errors, home, requesting, checking] as const;
+const TOPICS = [VOCABULARY, common, errors, home, requesting, checking, personal, team] as const;
 
 /** Dotted paths to each text. A group with `one` and `other` is a single text that takes a count. */
 type Paths<Words> = Words extends unknown

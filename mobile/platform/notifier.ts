@@ -43,7 +43,7 @@ export function createNotifier(): Notifier {
         await (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings());
     },
 
-    async show({ title, body, requestId }, channelName): Promise<void> {
+    async show({ title, body, requestId, silent }, channelName): Promise<void> {
       // On screen, a banner about a request would cover the request itself.
       if (requestId && AppState.currentState === 'active') return;
       const channelId = await notifee.createChannel({
@@ -65,7 +65,7 @@ export function createNotifier(): Notifier {
           visibility: AndroidVisibility.PUBLIC,
           lightUpScreen: true,
         },
-        ios: { sound: 'default' },
+        ios: silent ? {} : { sound: 'default' },
       });
     },
 

@@ -1,5 +1,6 @@
 import type { Me } from '@duovink/core';
-import { AppState } from 'react-native';
+import { focusManager } from '@tanstack/react-query';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Stores } from '../stores/create-stores';
 import {
   checksOf,
@@ -135,6 +136,23 @@ export function startLifecycle({
     );
   }
 
+  function followScreen(state: AppStateStatus): void {
+    focusManager.setFocused(state !== 'background');
+    if (state === 'active') resume(false);
+    if (notifier.background !== 'suspended') return;
+    if (state === 'active') inBackground(notifier.dismiss());
+    if (state !== 'background') return;
+    // iOS is about to freeze the app. Colleagues should skip us now, not after a timeout.
+    push.disconnect();
+    if (mayBeAsked(session.getState().me))
+      inBackground(
+        notifier.show(
+          { title: t('home.unreachable'), body: t('reach.onScreenTitle'), silent: true },
+          t('alerts.channel')
+        )
+      );
+  }
+
   push.onMessage(onPush);
   connection.subscribe(followDuty);
   session.subscribe(({ token }, previous) => {
@@ -149,10 +167,6 @@ export function startLifecycle({
     if (online) resume(true);
     else push.disconnect();
   });
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') resume(false);
-    // iOS is about to freeze the app. Colleagues should skip us now, not after a timeout.
-    else if (state === 'background' && notifier.background === 'suspended') push.disconnect();
-  });
+  AppState.addEventListener('change', followScreen);
   inBackground(session.getState().restore());
 }

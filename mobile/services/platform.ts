@@ -25,6 +25,7 @@ export interface SystemNotice {
   body: string;
   /** A later notice about the same request replaces this one. */
   requestId?: string;
+  silent?: boolean;
 }
 
 /** Something that the person must mend before alerts are dependable. */

@@ -1,4 +1,4 @@
-import { SECOND } from '@duovink/core';
+import { SECOND, TIMING } from '@duovink/core';
 import { createStore, type StoreApi } from 'zustand';
 import type { Api } from '../services/backend';
 import type { Obstacle, Platform } from '../services/platform';
@@ -18,6 +18,8 @@ export interface ConnectionState {
   unlink(): Promise<void>;
   askPermission(insist: boolean): Promise<void>;
   mendObstacle(): Promise<void>;
+  /** Asks the server for a test message, and says whether it came in time. */
+  test(): Promise<boolean>;
 }
 
 export type ConnectionStore = StoreApi<ConnectionState>;
@@ -30,7 +32,7 @@ export function createConnectionStore(
 ): ConnectionStore {
   let nextTry: ReturnType<typeof setTimeout> | undefined;
 
-  return createStore<ConnectionState>((set, get) => ({
+  return createStore<ConnectionState>((set, get, store) => ({
     online: true,
     reachable: false,
     notificationsRefused: false,
@@ -66,6 +68,20 @@ export function createConnectionStore(
     askPermission: async (insist) => {
       await notifier.askPermission(insist);
       await get().link();
+    },
+
+    test: async () => {
+      const before = get().testsReceived;
+      const hasArrived = (): boolean => get().testsReceived > before;
+      await api('testPush', {});
+      if (hasArrived()) return true;
+      return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(() => hasArrived() && resolve(true));
+        setTimeout(() => {
+          unsubscribe();
+          resolve(false);
+        }, TIMING.confirmation);
+      });
     },
 
     mendObstacle: async () => {

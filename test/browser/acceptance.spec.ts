@@ -4,13 +4,35 @@ import {
   acceptAndApprove,
   button,
   field,
+  fill,
   prepare,
+  radio,
   sees,
   send,
+  tab,
   tap,
   text,
   tick,
 } from '../support/screens';
+
+test('1: two members added by e-mail join the forwarding list in that order', async ({
+  system,
+  ward,
+  phoneOf,
+}) => {
+  await system.createTeam('De Vink', ward.olga.id);
+  const olga = await phoneOf(ward.olga);
+  await tab(olga, 'Team').click();
+  for (const email of ['zoe@zorg.example', ward.anna.email]) {
+    await fill(olga, { 'E-mail': email });
+    await tap(olga, 'Add member');
+    await expect(field(olga, 'E-mail')).toHaveValue('');
+  }
+  await expect(button(olga, /Care worker/)).toContainText([
+    /zoe@zorg.example.*Invited/,
+    /Anna.*Busy/,
+  ]);
+});
 
 test('2: the first available colleague gets it within 5 s, and Waiting counts down from 3:00', async ({
   anna,
@@ -159,4 +181,23 @@ test('10: offline, Send says so, keeps the form, and never sends later', async (
   await anna.context().setOffline(false);
   await expect(text(anna, 'No connection')).toBeHidden();
   expect(await latestRequest(ward)).toBeUndefined();
+});
+
+test('11: after switching to Dutch in Settings, the screens are Dutch, also after a restart', async ({
+  ward,
+  karin,
+}) => {
+  await tap(karin, 'Settings');
+  await radio(karin, 'Nederlands').click();
+  await sees(karin, 'Instellingen');
+  await tap(karin, 'Terug');
+  await tab(karin, 'Geschiedenis').click();
+  await sees(karin, 'Nog geen dubbele controles');
+  await tab(karin, 'Team').click();
+  await karin.reload();
+  await sees(karin, 'Doorstuurlijst');
+  await tab(karin, 'Start').click();
+  await tap(karin, 'Nieuwe dubbele controle', /15 juni 1938/, /8 eenheden/);
+  await sees(karin, 'Toedieningsweg');
+  expect((await ward.karin.call('getMe')).user.language).toBe('nl');
 });

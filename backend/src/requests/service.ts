@@ -1,8 +1,7 @@
 import {
   dispatch,
   fullView,
-  mayKnowOf,
-  maySee,
+  mayAct,
   NOTHING_RECENT,
   Refusal,
   type Action,
@@ -68,9 +67,7 @@ export async function perform(
   const { locked, outcome } = await transaction(store.db, async (tx) => {
     if (action.type === 'approve' || action.type === 'administer') await lockClientOf(tx, id);
     const [row] = await lockRequests(tx, [id], store.clock.now());
-    // A former holder may still try to answer the offer, and is told why that is too late.
-    const isAllowed = action.type === 'accept' || action.type === 'decline' ? mayKnowOf : maySee;
-    if (!row || !isAllowed(row.request, asViewer(caller, row.request.teamId)))
+    if (!row || !mayAct(row.request, asViewer(caller, row.request.teamId), action))
       throw new Refusal('not_found');
     const change = applyRules(store, row, { type: 'act', actor: caller, action });
     const event = change.acted

@@ -38,6 +38,12 @@ export function HomeScreen(): ReactNode {
               onPress={() => setSwitching(true)}
             />
           )}
+          <IconButton
+            onDark
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </MainHeader>
       }
       footer={

@@ -1,9 +1,9 @@
 import { LIMITS } from '@duovink/core';
+import { useMutation } from '@tanstack/react-query';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Photos } from '../../hooks/usePhotos';
-import { useAction } from '../../hooks/useServerData';
 import { useT } from '../../hooks/useWords';
 import { toDataUri } from '../../services/photo-service';
 import { Button, IconButton } from '../ui/Button';
@@ -18,10 +18,16 @@ function Camera({ onTaken, onClose }: { onTaken: Photos['add']; onClose(): void 
   const t = useT();
   const camera = useRef<CameraView>(null);
   const [isReady, setReady] = useState(false);
-  const take = useAction(async () => {
-    if (camera.current)
-      await onTaken(await camera.current.takePictureAsync({ shutterSound: false }));
-    onClose();
+  const take = useMutation({
+    mutationFn: async () => {
+      if (camera.current)
+        await onTaken(await camera.current.takePictureAsync({ shutterSound: false }));
+      onClose();
+    },
+    // A browser's camera calls itself ready a moment before its first frame.
+    retry: (failures, error) =>
+      failures < 20 && 'code' in error && error.code === 'ERR_CAMERA_NOT_READY',
+    retryDelay: 100,
   });
   return (
     <FullScreen label={t('photos.add')} onClose={onClose}>

@@ -1,7 +1,7 @@
 import { availabilitySchema, type Availability, type MyTeam } from '@duovink/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReach } from '../../hooks/useReach';
+import { useLiveCall } from '../../hooks/useLiveCall';
 import { useAction } from '../../hooks/useServerData';
 import { useConnection, useSession } from '../../hooks/useStores';
 import { useT } from '../../hooks/useWords';
@@ -12,7 +12,7 @@ import { MyReach, StatusLine } from './StatusLine';
 
 function TeamReach({ teamId }: { teamId: string }): ReactNode {
   const t = useT();
-  const { data, error } = useReach(teamId);
+  const { data, error } = useLiveCall('getReach', { id: teamId });
   if (error)
     return (
       <StatusLine icon="people-outline" isGood={false}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useReach } from '../../hooks/useReach';
+import { useLiveCall } from '../../hooks/useLiveCall';
 import { useT } from '../../hooks/useWords';
 import { inBackground } from '../../utils/in-background';
 import { Caption } from '../ui/Card';
@@ -8,7 +8,8 @@ import { LinkRow, RowGroup } from '../ui/Rows';
 
 export function CallForHelp({ teamId }: { teamId: string }): ReactNode {
   const t = useT();
-  const contacts = useReach(teamId).data?.contacts.filter(({ phone }) => phone) ?? [];
+  const contacts =
+    useLiveCall('getReach', { id: teamId }).data?.contacts.filter(({ phone }) => phone) ?? [];
   if (contacts.length === 0) return null;
   return (
     <>

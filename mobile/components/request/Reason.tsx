@@ -6,6 +6,7 @@ import { Pills } from '../ui/Choice';
 import { Field, type Bound } from '../ui/Field';
 import { Failure } from '../ui/Notice';
 import { ButtonRow } from '../ui/Screen';
+import type { Submittable } from '../ui/Submit';
 
 /** Free text, with the usual answers one tap away. */
 export function ReasonText<Values extends FieldValues, Valid>({
@@ -30,7 +31,7 @@ export function ReasonText<Values extends FieldValues, Valid>({
 }
 
 interface ActionsProps {
-  form: { failure: unknown; busy: boolean; submit(): void };
+  form: Submittable;
   label: string;
   look?: 'danger';
   disabled?: boolean;

@@ -42,18 +42,31 @@ interface ConfirmProps extends Omit<Props, 'children'> {
   onConfirm(): unknown;
 }
 
-export function Confirm({ title, body, action, onConfirm, onClose }: ConfirmProps): ReactNode {
+export function ConfirmActions({
+  body,
+  action,
+  onConfirm,
+  onClose,
+}: Omit<ConfirmProps, 'title'>): ReactNode {
   const t = useT();
   const confirm = useChange(async () => {
     await onConfirm();
     onClose();
   });
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <Text color="ink-soft">{body}</Text>
       <Failure error={confirm.error} />
       <Button look="danger" label={action} busy={confirm.isPending} onPress={confirm.mutate} />
       <Button look="secondary" label={t('common.goBack')} onPress={onClose} />
+    </>
+  );
+}
+
+export function Confirm({ title, ...actions }: ConfirmProps): ReactNode {
+  return (
+    <Dialog title={title} onClose={actions.onClose}>
+      <ConfirmActions {...actions} />
     </Dialog>
   );
 }

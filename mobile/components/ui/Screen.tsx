@@ -39,14 +39,26 @@ export function Frame({ header, footer, children }: Props): ReactNode {
   );
 }
 
+export function Scrolling({
+  hero,
+  children,
+}: {
+  hero?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      {hero}
+      <View className={`${COLUMN} gap-3 p-4`}>{children}</View>
+      <BottomInset />
+    </ScrollView>
+  );
+}
+
 export function Screen({ children, hero, ...frame }: Props & { hero?: ReactNode }): ReactNode {
   return (
     <Frame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-        {hero}
-        <View className={`${COLUMN} gap-3 p-4`}>{children}</View>
-        {!frame.footer && <BottomInset />}
-      </ScrollView>
+      <Scrolling hero={hero}>{children}</Scrolling>
     </Frame>
   );
 }
