@@ -1,3 +1,4 @@
+import { importFile } from '@duovink/backend/import/service';
 import { exitWithOneLine } from '@duovink/backend/operator-error';
 import { readSettings } from '@duovink/backend/settings';
 import { startBackend } from '@duovink/backend/start';
@@ -41,7 +42,7 @@ async function develop(): Promise<void> {
     PORT: String(apiPort),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });
-  const backend = await startBackend(dependenciesFor(settings));
+  const backend = await startBackend({ ...dependenciesFor(settings), importer: importFile });
   await seed(backend.context);
 
   const logins = SAMPLE_PEOPLE.map(

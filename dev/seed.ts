@@ -4,8 +4,9 @@ import { addPrescription } from '@duovink/backend/clients/prescription-service';
 import { addClient } from '@duovink/backend/clients/service';
 import type { Context } from '@duovink/backend/context';
 import { changeProfile } from '@duovink/backend/me/service';
+import { createTeam } from '@duovink/backend/teams/administration';
 import { listTeamsOf, setAvailability } from '@duovink/backend/teams/member-repository';
-import { addMember, addShift, createTeam, reorder } from '@duovink/backend/teams/service';
+import { addMember, addShift, reorder } from '@duovink/backend/teams/service';
 import { listShifts } from '@duovink/backend/teams/shift-repository';
 import { DAY, HOUR, newPrescriptionSchema, rosterGaps, toIso, toSpan } from '@duovink/core';
 import {

@@ -1,4 +1,5 @@
 import { SECOND } from '@duovink/core';
+import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import type { Context, Dependencies } from './context';
@@ -9,9 +10,12 @@ import { startHousekeeping } from './housekeeping';
 import { createHttpApp } from './http/app';
 import type { Handlers } from './http/handlers';
 import { createMetrics, registerHealth } from './http/health';
+import type { Importer } from './import/in-worker';
+import { importRoutes } from './import/routes';
 import { startLoop, type Loop } from './loop';
 import { meRoutes } from './me/routes';
 import { OperatorError } from './operator-error';
+import { oversightRoutes } from './oversight/routes';
 import { photoRoutes } from './photos/routes';
 import { openGateway, type Heartbeat } from './push/gateway';
 import { startListener } from './push/listener';
@@ -24,6 +28,7 @@ import { teamRoutes } from './teams/routes';
 export interface BackendOptions extends Dependencies {
   /** The web build to serve, if there is one. */
   webFolder?: string;
+  importer: Importer;
   heartbeat?: Heartbeat;
 }
 
@@ -38,6 +43,7 @@ const CALLS_GET_TO_FINISH_MS = 10 * SECOND;
 /** Starts one replica. Production, development and the tests all come through here. */
 export async function startBackend({
   webFolder,
+  importer,
   heartbeat,
   ...dependencies
 }: BackendOptions): Promise<Backend> {
@@ -76,6 +82,9 @@ export async function startBackend({
     ...clientRoutes(context),
     ...requestRoutes(context, outbox.wake),
     ...photoRoutes(context),
+    ...accountRoutes(context),
+    ...importRoutes(context, importer),
+    ...oversightRoutes(context),
   };
   const app = await createHttpApp(context, handlers, webFolder);
   registerHealth(app, context.db, vital, metrics);

@@ -40,5 +40,5 @@ export function formatAmount(value: number, language: Language): string {
 /** A stored amount as text for a field. A fourth decimal keeps 1.125 from reading as 1125. */
 export function amountAsTyped(value: number, language: Language): string {
   const text = formatAmount(value, language);
-  return 'value' in readDose(text) ? text : `${text}0`;
+  return 'readings' in readDose(text) ? `${text}0` : text;
 }

@@ -4,6 +4,7 @@ export * from './client-search';
 export * from './contract/clients';
 export * from './contract/endpoints';
 export * from './contract/fields';
+export * from './contract/import';
 export * from './contract/oversight';
 export * from './contract/people';
 export * from './contract/push';

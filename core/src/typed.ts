@@ -52,6 +52,10 @@ export function readDate(typed: string): Reading<string> {
   return value ? { value } : { problem: 'date_invalid' };
 }
 
+export function dateAsTyped(date: string): string {
+  return date.split('-').reverse().join('-');
+}
+
 function typed<Value>(read: (text: string) => Reading<Value>): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
     const reading = read(text);

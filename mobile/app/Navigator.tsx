@@ -3,6 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { TabBar } from '../components/TabBar';
 import { useMe } from '../hooks/useStores';
+import { AccessLogScreen } from './manage/AccessLogScreen';
+import { ClientScreen } from './manage/ClientScreen';
+import { ClientsScreen } from './manage/ClientsScreen';
+import { ImportScreen } from './manage/ImportScreen';
+import { OverviewScreen } from './manage/OverviewScreen';
+import { PrescriptionScreen } from './manage/PrescriptionScreen';
+import { TeamHistoryScreen } from './manage/TeamHistoryScreen';
 import { NewRequestScreen } from './request/NewRequestScreen';
 import { RequestScreen } from './request/RequestScreen';
 import type { Routes, Tabs } from './routes';
@@ -35,6 +42,17 @@ export function Navigator(): ReactNode {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       {team && <Stack.Screen name="NewRequest" component={NewRequestScreen} />}
       <Stack.Screen name="Request" component={RequestScreen} />
+      {team?.role === 'coordinator' && (
+        <Stack.Group>
+          <Stack.Screen name="Clients" component={ClientsScreen} />
+          <Stack.Screen name="Client" component={ClientScreen} />
+          <Stack.Screen name="Prescription" component={PrescriptionScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Overview" component={OverviewScreen} />
+          <Stack.Screen name="TeamHistory" component={TeamHistoryScreen} />
+          <Stack.Screen name="AccessLog" component={AccessLogScreen} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

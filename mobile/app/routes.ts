@@ -10,6 +10,13 @@ export type Routes = {
   /** `as`: opened from a history, or in place of a corrected Send. */
   Request: { id: string; as?: 'record' | 'earlier' };
   Settings: undefined;
+  Clients: undefined;
+  Client: { id: string };
+  Prescription: { clientId: string; id?: string };
+  Import: undefined;
+  Overview: undefined;
+  TeamHistory: { clientId?: string } | undefined;
+  AccessLog: { clientId?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
@@ -24,6 +31,13 @@ export const LINKING: LinkingOptions<Routes> = {
       Settings: 'settings',
       NewRequest: 'new',
       Request: 'requests/:id',
+      Clients: 'clients',
+      Client: 'clients/:id',
+      Prescription: 'clients/:clientId/prescription/:id?',
+      Import: 'import',
+      Overview: 'overview',
+      TeamHistory: 'team-history',
+      AccessLog: 'access-log',
     },
   },
 };

@@ -4,7 +4,6 @@ import {
   gravestFirst,
   packWarnings,
   RIGHTS,
-  wallClock,
   WARNINGS_TO_CONFIRM,
   type CheckRequest,
   type Pack,
@@ -13,8 +12,8 @@ import {
   type Warning,
 } from '@duovink/core';
 import { useState } from 'react';
-import { useServerTime } from './useServerTime';
-import { useMe, useStores } from './useStores';
+import { useToday } from './useServerTime';
+import { useStores } from './useStores';
 
 type Item = Right | Warning;
 
@@ -35,8 +34,7 @@ export interface Check {
 /** The checker's work on one request, until she decides. */
 export function useCheck(request: CheckRequest): Check {
   const { command } = useStores().requests.getState();
-  const { timeZone } = useMe();
-  const today = useServerTime((now) => wallClock(now, timeZone).date);
+  const today = useToday();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [packCode, setPackCode] = useState<string | null>(null);
 

@@ -5,7 +5,6 @@ import {
   formatUnit,
   isFinal,
   isSameUnit,
-  MINUTE,
   newRequestSchema,
   toIso,
   typedDoseSchema,
@@ -22,7 +21,7 @@ import { createSender } from '../services/send-service';
 import { useNavigate } from './useNavigate';
 import { usePhotos, type Photos } from './usePhotos';
 import { useSchemaForm, type SchemaForm } from './useSchemaForm';
-import { useServerTime } from './useServerTime';
+import { useThisMinute } from './useServerTime';
 import { useMe, useStores } from './useStores';
 import { useLanguage } from './useWords';
 
@@ -62,7 +61,7 @@ export function useRequestForm({
   const photos = usePhotos();
   const [send] = useState(() => createSender(requests, clock));
   const [closedEarlier, setClosedEarlier] = useState<CheckRequest | null>(null);
-  const now = useServerTime((time) => time - (time % MINUTE));
+  const now = useThisMinute();
 
   const form = useSchemaForm(
     fields.extend({

@@ -1,6 +1,6 @@
-import { SECOND } from '@duovink/core';
+import { MINUTE, SECOND, wallClock } from '@duovink/core';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useStores } from './useStores';
+import { useMe, useStores } from './useStores';
 
 const LOOK_EVERY_MS = 250;
 
@@ -29,4 +29,13 @@ export function useSecondsLeft(until: string): number {
 
 export function useHasPassed(instant: string, plusMs = 0): boolean {
   return useServerTime((now) => now >= Date.parse(instant) + plusMs);
+}
+
+export function useThisMinute(): number {
+  return useServerTime((now) => now - (now % MINUTE));
+}
+
+export function useToday(): string {
+  const { timeZone } = useMe();
+  return useServerTime((now) => wallClock(now, timeZone).date);
 }

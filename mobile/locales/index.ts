@@ -1,14 +1,31 @@
 import { VOCABULARY, type Language } from '@duovink/core';
 import { I18n } from 'i18n-js';
+import { account } from './account';
 import { checking } from './checking';
+import { clients } from './clients';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
+import { importing } from './importing';
+import { oversight } from './oversight';
 import { personal } from './personal';
 import { requesting } from './requesting';
 import { team } from './team';
 
-const TOPICS = [VOCABULARY, common, errors, home, requesting, checking, personal, team] as const;
+const TOPICS = [
+  VOCABULARY,
+  common,
+  errors,
+  home,
+  requesting,
+  checking,
+  personal,
+  team,
+  account,
+  clients,
+  importing,
+  oversight,
+] as const;
 
 /** Dotted paths to each text. A group with `one` and `other` is a single text that takes a count. */
 type Paths<Words> = Words extends unknown

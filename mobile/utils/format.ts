@@ -12,6 +12,7 @@ import type { Translate } from '../locales';
 const LOCALES = { nl: 'nl-NL', en: 'en-GB' };
 const STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
 } as const;
 const formats = new Map<string, Intl.DateTimeFormat>();
@@ -58,7 +59,7 @@ export function createFormatter(
     const today = onWall(now()).date;
     if (date === today) return t('time.today');
     if (date === addDays(today, -1)) return t('time.yesterday');
-    return formatDate(date, language, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'long');
+    return formatDate(date, language, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
   }
 
   return {

@@ -42,3 +42,11 @@ export async function acceptAndApprove(page) {
   await tick(page);
   await tap(page, 'Approve');
 }
+
+export async function chooseFile(page, content, label = 'Choose a file') {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, label);
+  await (
+    await chooser
+  ).setFiles({ name: 'toedienlijst.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}

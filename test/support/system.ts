@@ -1,21 +1,16 @@
 import { createUser } from '@duovink/backend/accounts/administration';
+import { importFile } from '@duovink/backend/import/service';
 import { nextDueTime } from '@duovink/backend/requests/repository';
 import { fireDueTimers } from '@duovink/backend/requests/timers';
 import { readSettings } from '@duovink/backend/settings';
 import { startBackend } from '@duovink/backend/start';
-import { createTeam } from '@duovink/backend/teams/service';
+import { createTeam } from '@duovink/backend/teams/administration';
 import { dependenciesFor } from '@duovink/backend/wiring';
 import { createHttpBackend } from '@duovink/mobile/platform/http-backend';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { throwawayDatabase } from './database';
 import { connectPhone } from './phone';
 import { CLIENT, START } from './story';
-
-export async function until(condition, what, withinMs = 15_000) {
-  for (const end = Date.now() + withinMs; !(await condition()); await sleep(20)) {
-    if (Date.now() > end) throw new Error(`waited in vain until ${what}`);
-  }
-}
+import { until } from './until';
 
 /** Two real replicas on a fresh database, with a clock that stands still until the test moves it. */
 export async function startSystem(record, { environment, ...options } = {}) {
@@ -38,6 +33,7 @@ export async function startSystem(record, { environment, ...options } = {}) {
     startBackend({
       ...dependenciesFor({ ...settings, PORT }, { write: (line) => logs.push(line) }),
       clock,
+      importer: importFile,
       mailer: async (mail) => mails.push(mail),
       ...options,
     });

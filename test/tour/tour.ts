@@ -3,7 +3,9 @@ import { seed } from '@duovink/dev/seed';
 import { translatorFor } from '@duovink/mobile/locales';
 import { expect } from '@playwright/test';
 import { fill, sees, tap } from '../support/screens';
+import { tourAccount } from './account';
 import { tourChecking } from './checking';
+import { tourManaging } from './managing';
 
 /** Walks through every screen with the sample team, and calls `look(page, name)` at each. */
 export async function tour({ system, record, camera, visit }, language, look, options = {}) {
@@ -32,5 +34,6 @@ export async function tour({ system, record, camera, visit }, language, look, op
       await look(page, name);
     },
   };
-  await tourChecking(guide);
+  await tourAccount(guide, await tourChecking(guide));
+  await tourManaging(guide);
 }

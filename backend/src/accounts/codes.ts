@@ -12,6 +12,8 @@ export interface Code {
   validHours: number;
 }
 
+export const NO_CODE = { codeHash: null, codeExpiresAt: null };
+
 export const guessAllowance = (email: string): Allowance => ({
   key: `code ${email}`,
   most: 10,
@@ -40,8 +42,5 @@ export async function issueCode({ db, clock }: Store, account: Account): Promise
 }
 
 export async function withdrawCode({ db }: Store, account: Account): Promise<void> {
-  await db
-    .update(users)
-    .set({ codeHash: null, codeExpiresAt: null })
-    .where(eq(users.id, account.id));
+  await db.update(users).set(NO_CODE).where(eq(users.id, account.id));
 }

@@ -3,6 +3,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { batched, inOrderOf } from '../database/batch';
 import { perConnection, type Db } from '../database/database';
+import { found } from '../database/errors';
 import { registrations } from '../push/schema';
 import { sessions, users } from './schema';
 
@@ -73,6 +74,10 @@ export async function findCaller(db: Db, token: string, now: number): Promise<Ca
 export async function findAccount(db: Db, email: string): Promise<Account | undefined> {
   const [account] = await db.select().from(users).where(eq(users.email, email));
   return account;
+}
+
+export async function getAccount(db: Db, id: string): Promise<Account> {
+  return found(await db.select().from(users).where(eq(users.id, id)));
 }
 
 /** Holds the account until commit, so that a reset cannot pass a sign-in with the old password. */

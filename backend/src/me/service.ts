@@ -1,10 +1,10 @@
-import { Refusal, toIso, type Me, type Parsed } from '@duovink/core';
+import { Refusal, toIso, type Language, type Me, type Parsed } from '@duovink/core';
 import { eq } from 'drizzle-orm';
-import { toUser, type Caller } from '../auth/repository';
+import { getAccount, toUser, type Caller } from '../auth/repository';
 import { users } from '../auth/schema';
 import type { Store } from '../context';
 import { transaction } from '../database/database';
-import { found } from '../database/errors';
+
 import { replaceRegistration } from '../push/repository';
 import { reconsiderFor } from '../requests/service';
 import { listTeamsOf, setAvailability } from '../teams/member-repository';
@@ -14,7 +14,7 @@ export async function describeMe(
   { db, clock, settings }: Store,
   { user, registration }: Caller
 ): Promise<Me> {
-  const account = found(await db.select().from(users).where(eq(users.id, user.id)));
+  const account = await getAccount(db, user.id);
   return {
     user: toUser(account, registration?.pushToken),
     teams: await listTeamsOf(db, user.id, clock.now()),
@@ -59,4 +59,8 @@ export async function changePushToken(
     for (const userId of await replaceRegistration(tx, caller, pushToken))
       await reconsiderFor(store, tx, userId);
   });
+}
+
+export async function languageOf({ db }: Store, { user }: Caller): Promise<Language> {
+  return toUser(await getAccount(db, user.id)).language;
 }

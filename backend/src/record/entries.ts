@@ -1,4 +1,5 @@
 import {
+  dateAsTyped,
   formatDose,
   formatUnit,
   RIGHTS,
@@ -43,7 +44,7 @@ const quantity = (value: number, unit: string): Quantity => ({
 
 function localTime(instant: string, timeZone: string): string {
   const { date, time } = wallClock(Date.parse(instant), timeZone);
-  return `${date.split('-').reverse().join('-')} ${time}`;
+  return `${dateAsTyped(date)} ${time}`;
 }
 
 function narrative(title: string, lines: [label: string, text: string][]): Narrative {

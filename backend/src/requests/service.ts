@@ -57,6 +57,18 @@ export function applyRules(
   };
 }
 
+export function applyAction(
+  store: Store,
+  locked: LockedRequest,
+  caller: Caller,
+  action: Action
+): Change & Transition {
+  const change = applyRules(store, locked, { type: 'act', actor: caller, action });
+  return change.acted
+    ? { ...change, event: { action: LOGGED_AS[action.type], actorId: caller.user.id } }
+    : change;
+}
+
 /** Carries out what a person does to a request, or throws why it cannot be done. */
 export async function perform(
   store: Store,
@@ -69,12 +81,9 @@ export async function perform(
     const [row] = await lockRequests(tx, [id], store.clock.now());
     if (!row || !mayAct(row.request, asViewer(caller, row.request.teamId), action))
       throw new Refusal('not_found');
-    const change = applyRules(store, row, { type: 'act', actor: caller, action });
-    const event = change.acted
-      ? { action: LOGGED_AS[action.type], actorId: caller.user.id }
-      : undefined;
+    const change = applyAction(store, row, caller, action);
     if (change.request.revision !== row.request.revision)
-      await updateRequests(tx, [{ ...change, event }], store.clock.now());
+      await updateRequests(tx, [change], store.clock.now());
     return { locked: row, outcome: change };
   });
   if (outcome.refusal) throw new Refusal(outcome.refusal);

@@ -1,7 +1,6 @@
 import { involvedIn, isFinal, toIso, type Delivery, type RequestState } from '@duovink/core';
-import { getTableColumns } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { insertAuditRows, type AuditEvent } from '../audit/repository';
+import { columnsOf, givenRows, insertGivenRows } from '../database/bulk';
 import type { Db } from '../database/database';
 import { CHANNEL, sendPayloads, toPayloads } from '../push/notices';
 import { SYNC_FIELD } from '../record/schema';
@@ -34,13 +33,6 @@ const CHANGING = [
   'revision',
   'progress',
 ] as const;
-const ALL = Object.keys(getTableColumns(requests)).filter(
-  (field) => field !== 'seq'
-) as (keyof Row)[];
-
-const columnsOf = (fields: readonly string[]): string => fields.map(toSnakeCase).join();
-const rowsOf = (fields: readonly (keyof Row)[]): string =>
-  `json_to_recordset($1) as given (${fields.map((field) => `"${field}" ${requests[field].getSQLType()}`).join()})`;
 
 /** SQL that tells the people of some open requests to look again. */
 function tellOpenRequests(condition: string): string {
@@ -62,12 +54,12 @@ function withEffects(write: string): string {
 
 const INSERT = {
   name: 'insert_request',
-  text: withEffects(`insert into requests (${columnsOf(ALL)}) select * from ${rowsOf(ALL)}`),
+  text: withEffects(insertGivenRows(requests)),
 };
 const UPDATE = {
   name: 'update_requests',
   text: withEffects(`update requests set (${columnsOf(CHANGING)}) = (${CHANGING.map((field) => `given."${field}"`).join()})
-    from ${rowsOf(['id', ...CHANGING])} where requests.id = any($2::uuid[]) and requests.id = given.id`),
+    from ${givenRows(requests, ['id', ...CHANGING])} where requests.id = any($2::uuid[]) and requests.id = given.id`),
 };
 
 function dosedAt({ status, administration, resolvedAt }: RequestState): string | null {

@@ -55,18 +55,6 @@ async function announce(
 const pick = (list: Membership[], userId: string): Membership =>
   found(list.filter((member) => member.userId === userId));
 
-export function createTeam(
-  { db, clock }: Store,
-  name: string,
-  coordinatorId: string
-): Promise<Team> {
-  return transaction(db, async (tx) => {
-    const team = found(await tx.insert(teams).values({ name }).returning(members.TEAM_COLUMNS));
-    await members.insertMember(tx, team.id, coordinatorId, 'coordinator', clock.now());
-    return team;
-  });
-}
-
 export function changeTeam(
   store: Store,
   teamId: string,

@@ -73,7 +73,7 @@ const terms = {
   endsOn: dateSchema.nullable().describe('The last day on which it is valid.'),
 };
 
-const termsSchema = z.object(terms);
+export const termsSchema = z.object(terms);
 /** What the prescriber decided, without our bookkeeping. */
 export type Terms = z.infer<typeof termsSchema>;
 export const TERM_NAMES = termsSchema.keyof().options;
@@ -103,54 +103,3 @@ export const newPrescriptionSchema = termsSchema
   });
 
 export const prescriptionChangeSchema = termsSchema.extend({ active: z.boolean() }).partial();
-
-/** Why an import refuses a file or a cell, beyond the refusals that the forms have too. */
-export const IMPORT_CAUSES = {
-  file_unreadable: 'This is not a readable CSV or xlsx file',
-  file_too_large: 'The file is over 10 MB or 50,000 rows',
-  file_empty: 'The file has no prescriptions',
-  several_sheets: 'More than one sheet lists prescriptions; keep one',
-  column_missing: 'This column is missing',
-  column_twice: 'This column appears twice',
-  row_damaged: 'This row has a stray quote or more cells than the header',
-  text_damaged: 'Characters were lost when this file was saved; save it as xlsx or CSV UTF-8',
-  number_damaged: 'Excel shortened this number; format the column as text and type it again',
-
-  unit_unknown: 'This unit is not known',
-  route_unknown: 'This route is not known',
-  yes_or_no: 'Write yes or no',
-  client_conflict: 'Another row gives this record id other initials or another birth date',
-  birth_date_changed: 'This record id is already here with another birth date',
-  row_twice: 'An earlier row is the same; remove one, or give each its time',
-} as const;
-export type ImportCause = keyof typeof IMPORT_CAUSES;
-
-export const importReportSchema = z.object({
-  applied: z.boolean(),
-  rows: z.int(),
-  counts: z.object({
-    clientsAdded: z.int(),
-    clientsChanged: z.int(),
-    clientsUnverified: z.int(),
-    added: z.int(),
-    stopped: z.int(),
-    unchanged: z.int(),
-    problems: z.int(),
-  }),
-  changes: z
-    .array(z.object({ kind: z.enum(['add', 'stop']), client: newClientSchema, terms: termsSchema }))
-    .describe('The first 200 of each kind.'),
-  problems: z
-    .array(
-      z.object({
-        row: z.int().nullable(),
-        column: z.string().nullable(),
-        value: z.string().nullable(),
-        code: z.string(),
-        message: z.string(),
-      })
-    )
-    .describe('The first 200. With any problem, nothing is imported.'),
-  ignoredColumns: z.array(z.string()),
-});
-export type ImportReport = z.infer<typeof importReportSchema>;

@@ -7,7 +7,9 @@ import { LIMITS } from '../limits';
 export const languageSchema = z.enum(['nl', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 
-export const routeSchema = z.enum(['oral', 'sc', 'im', 'iv', 'other']);
+export const routeSchema = z.enum(['oral', 'sc', 'im', 'iv', 'other'], {
+  error: ({ input }) => (input ? 'invalid_input' : 'required'),
+});
 export type Route = z.infer<typeof routeSchema>;
 
 export const idSchema = z.guid().toLowerCase();

@@ -23,6 +23,7 @@ export const overviewSchema = z.object({
   days: z.array(z.object({ date: dateSchema, checked: z.int(), medianSeconds: z.number() })),
   rejections: z.array(z.object({ reason: rejectReasonSchema, count: z.int() })),
   checkers: z.array(z.object({ userId: idSchema, displayName: z.string(), count: z.int() })),
+  pendingWrites: z.int().describe('Of any period.'),
   failedWrites: z.int().describe('Of any period.'),
 });
 export type Overview = z.infer<typeof overviewSchema>;

@@ -5,15 +5,17 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { Button } from '../../components/ui/Button';
 import { EMAIL_INPUT, Field } from '../../components/ui/Field';
-import { Failure, Notice } from '../../components/ui/Notice';
+import { Notice } from '../../components/ui/Notice';
+import { Submit } from '../../components/ui/Submit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useStores';
 import { useT } from '../../hooks/useWords';
+import type { AuthProps } from './SignedOut';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ email, goTo }: AuthProps): ReactNode {
   const t = useT();
   const { signIn, wasEnded } = useSession((state) => state);
-  const form = useSchemaForm(signInSchema, { email: '', password: '' }, signIn);
+  const form = useSchemaForm(signInSchema, { email, password: '' }, signIn);
   return (
     <AuthLayout title="Duovink" note={t('auth.tagline')}>
       {wasEnded && !form.formState.isSubmitted && (
@@ -34,8 +36,19 @@ export function SignInScreen(): ReactNode {
         autoCapitalize="none"
         autoComplete="current-password"
       />
-      <Failure error={form.failure} />
-      <Button large label={t('auth.signIn')} busy={form.busy} onPress={form.submit} />
+      <Submit form={form} label={t('auth.signIn')} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button
+          look="quiet"
+          label={t('account.haveCode')}
+          onPress={() => goTo('invitation', form.getValues('email'))}
+        />
+        <Button
+          look="quiet"
+          label={t('account.forgot')}
+          onPress={() => goTo('forgot', form.getValues('email'))}
+        />
+      </View>
       <View className="grow items-center justify-end">
         <LanguageChoice />
       </View>

@@ -1,1 +1,26 @@
-export { SignInScreen as SignedOut } from './SignInScreen';
+import { useState, type ReactNode } from 'react';
+import { CodeScreen } from './CodeScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { SignInScreen } from './SignInScreen';
+
+export type AuthStep = 'sign-in' | 'forgot' | 'invitation' | 'reset';
+
+export interface AuthProps {
+  email: string;
+  /** Takes the typed address along, so that nobody types it twice. */
+  goTo(step: AuthStep, email: string): void;
+}
+
+export function SignedOut(): ReactNode {
+  const [{ step, email }, setPlace] = useState<{ step: AuthStep; email: string }>({
+    step: 'sign-in',
+    email: '',
+  });
+  const props: AuthProps = { email, goTo: (next, typed) => setPlace({ step: next, email: typed }) };
+  if (step === 'sign-in') return <SignInScreen {...props} />;
+  return step === 'forgot' ? (
+    <ForgotPasswordScreen {...props} />
+  ) : (
+    <CodeScreen {...props} purpose={step} />
+  );
+}

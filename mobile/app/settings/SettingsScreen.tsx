@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LanguageChoice } from '../../components/LanguageChoice';
 import { NotificationTest } from '../../components/settings/NotificationTest';
+import { PasswordDialog } from '../../components/settings/PasswordDialog';
 import { PhoneDialog } from '../../components/settings/PhoneDialog';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -36,6 +37,11 @@ export function SettingsScreen(): ReactNode {
           note={user.phone ?? t('settings.noPhone')}
           onPress={() => setEditing('phone')}
         />
+        <LinkRow
+          icon="key-outline"
+          title={t('account.changePassword')}
+          onPress={() => setEditing('password')}
+        />
       </RowGroup>
       <Card caption={t('common.language')}>
         <LanguageChoice />
@@ -43,6 +49,7 @@ export function SettingsScreen(): ReactNode {
       <NotificationTest />
       <Button look="reject" icon="log-out-outline" label={t('auth.signOut')} onPress={signOut} />
       {editing === 'phone' && <PhoneDialog onClose={close} />}
+      {editing === 'password' && <PasswordDialog onClose={close} />}
     </Screen>
   );
 }

@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackupRoster } from '../../components/team/BackupRoster';
 import { ForwardingList } from '../../components/team/ForwardingList';
+import { ManageMenu } from '../../components/team/ManageMenu';
 import { Segments } from '../../components/ui/Choice';
 import { MainHeader } from '../../components/ui/Header';
 import { COLUMN, Frame } from '../../components/ui/Screen';
 import { useTeam } from '../../hooks/useStores';
 import { useT } from '../../hooks/useWords';
 
-const SECTIONS = { members: ForwardingList, backup: BackupRoster };
+const SECTIONS = { members: ForwardingList, backup: BackupRoster, manage: ManageMenu };
 const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
 
 export function TeamScreen(): ReactNode {
@@ -19,7 +20,7 @@ export function TeamScreen(): ReactNode {
   return (
     <Frame header={<MainHeader title={t('tabs.Team')} note={team.name} />}>
       <View className={`${COLUMN} px-4 pb-1 pt-3`}>
-        <Segments
+        <Segments<keyof typeof SECTIONS>
           label={t('tabs.Team')}
           options={SECTION_NAMES}
           labelOf={(name) => t(`team.section.${name}`)}

@@ -1,8 +1,8 @@
-import { DAY, MINUTE, rosterGaps, toSpan, type Answer, type Shift, type Span } from '@duovink/core';
+import { DAY, rosterGaps, toSpan, type Answer, type Shift, type Span } from '@duovink/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLiveCall } from '../../hooks/useLiveCall';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useThisMinute } from '../../hooks/useServerTime';
 import { useStores, useTeam } from '../../hooks/useStores';
 import { useFormat, useT } from '../../hooks/useWords';
 import { Badge } from '../ui/Badge';
@@ -52,7 +52,7 @@ export function BackupRoster(): ReactNode {
   const t = useT();
   const format = useFormat();
   const query = useLiveCall('listShifts', { id: useTeam().id });
-  const now = useServerTime((time) => time - (time % MINUTE));
+  const now = useThisMinute();
   const [filling, setFilling] = useState<Span>();
   const [added, setAdded] = useState<Answer<'addShift'>>();
 

@@ -81,7 +81,7 @@ export function PillsField<Values extends FieldValues, Valid, Value>({
 }
 
 /** Two or three choices that share the full width. */
-export function Segments<Value extends string | number | boolean>({
+export function Segments<Value>({
   label,
   options,
   labelOf,

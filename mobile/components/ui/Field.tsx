@@ -66,7 +66,7 @@ export function Input({
         autoCorrect={false}
         autoComplete="off"
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`${FIELD_BOX} w-full py-2.5 text-ink web:outline-primary ${error ? 'border-reject' : 'border-field-line'} ${large ? 'font-heavy text-3xl' : 'font-body text-base'} ${props.multiline ? 'min-h-24' : tall ? 'min-h-16' : 'min-h-12'}`}
+        className={`${FIELD_BOX} w-full py-2.5 text-ink web:outline-primary web:placeholder:text-placeholder ${error ? 'border-reject' : 'border-field-line'} ${large ? 'font-heavy text-3xl' : 'font-body text-base'} ${props.multiline ? 'min-h-24' : tall ? 'min-h-16' : 'min-h-12'}`}
         {...props}
       />
     </Labelled>

@@ -14,6 +14,25 @@ export const accountEndpoints = {
     route: 'POST /auth/sign-out',
     access: 'signed-in',
   },
+  forgotPassword: {
+    summary: 'Mail a code, if the address has an account',
+    route: 'POST /auth/forgot-password',
+    access: 'anyone',
+    body: people.forgotPasswordSchema,
+  },
+  redeemCode: {
+    summary: 'Choose a password with an invitation or reset code, and sign in',
+    route: 'POST /auth/redeem-code',
+    access: 'anyone',
+    body: people.redeemCodeSchema,
+    answer: people.sessionSchema,
+  },
+  changePassword: {
+    summary: 'Change my password, and end my other sign-ins',
+    route: 'PUT /me/password',
+    access: 'signed-in',
+    body: people.changePasswordSchema,
+  },
   getMe: {
     summary: 'My profile, teams and shifts',
     route: 'GET /me',

@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { LIMITS } from '../../limits';
 import * as clients from '../clients';
 import { listOf, pageQuerySchema, textSchema } from '../fields';
+import { importReportSchema } from '../import';
 import { listedPrescriptionSchema } from '../requests';
-import type { Endpoint } from './endpoint';
+import { XLSX_TYPE, type Endpoint } from './endpoint';
 
 const flag = z.enum(['true', 'false']).optional();
 const search = pageQuerySchema.extend({
@@ -56,6 +58,20 @@ export const clientEndpoints = {
     body: clients.newPrescriptionSchema,
     answer: clients.prescriptionSchema,
     creates: true,
+  },
+  importFile: {
+    summary: 'Import a CSV or xlsx file; see "applied" in the report',
+    route: 'POST /teams/:id/import',
+    access: 'coordinator',
+    query: z.object({ dryRun: flag }),
+    upload: LIMITS.importBytes,
+    answer: importReportSchema,
+  },
+  getImportTemplate: {
+    summary: 'An empty import file',
+    route: 'GET /import-template',
+    access: 'signed-in',
+    download: XLSX_TYPE,
   },
   changePrescription: {
     summary: 'Edit or stop a prescription',

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import { accountEndpoints } from './account';
 import { clientEndpoints } from './clients';
 import type { Endpoint, Method } from './endpoint';
+import { oversightEndpoints } from './oversight';
 import { requestEndpoints } from './requests';
 import { teamEndpoints } from './teams';
 
@@ -13,6 +14,7 @@ export const endpoints = {
   ...teamEndpoints,
   ...clientEndpoints,
   ...requestEndpoints,
+  ...oversightEndpoints,
 };
 
 export type Endpoints = typeof endpoints;
