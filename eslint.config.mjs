@@ -19,7 +19,13 @@ const platform = {
 const tests = ['test/**', '**/*.test.*', '**/__tests__/**'];
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', '**/nativewind-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.faults/',
+    '**/test-results/',
+    '**/nativewind-env.d.ts',
+  ]),
   expo,
   prettier,
   {

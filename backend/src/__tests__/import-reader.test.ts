@@ -111,6 +111,8 @@ test('a number cell has one reading, and the optional columns are read', async (
 test.each([
   ['2,5', '5.000', 'Dosis', 'dose_ambiguous'],
   ['2,5', '', 'Dosis', 'required'],
+  ['2,5', '1,25E+06', 'Dosis', 'number_damaged'],
+  ['5-6-1938', '14036', 'Geboortedatum', 'number_damaged'],
   ['5-6-1938', '03/04/1940', 'Geboortedatum', 'date_ambiguous'],
   ['5-6-1938', '5-6-38', 'Geboortedatum', 'year_two_digits'],
   ['5-6-1938', '31-11-1938', 'Geboortedatum', 'date_invalid'],

@@ -35,6 +35,16 @@ const code = z
     'number_damaged'
   );
 
+const amount = z
+  .string()
+  .refine((text) => !/\de[+-]\d+$/i.test(text), 'number_damaged')
+  .pipe(typedDoseSchema);
+// A date cell that lost its format is a count of days, from either 1900 or 1904.
+const date = z
+  .string()
+  .refine((text) => !/^\d{5}$/.test(text), 'number_damaged')
+  .pipe(typedDateSchema);
+
 interface ImportColumn extends Record<Language, string> {
   also: string[];
   cell: z.ZodType<unknown, string>;
@@ -54,7 +64,7 @@ export const COLUMNS: Record<string, ImportColumn> = {
     en: 'birth_date',
     nl: 'geboortedatum',
     also: ['date of birth', 'geb. datum'],
-    cell: typedDateSchema,
+    cell: date,
   },
   medicineName: {
     en: 'medicine',
@@ -62,7 +72,7 @@ export const COLUMNS: Record<string, ImportColumn> = {
     also: ['medicine name', 'geneesmiddel', 'medicatie', 'middel'],
     cell: z.string(),
   },
-  dose: { en: 'dose', nl: 'dosis', also: ['dosering'], cell: typedDoseSchema },
+  dose: { en: 'dose', nl: 'dosis', also: ['dosering'], cell: amount },
   unit: { en: 'unit', nl: 'eenheid', also: [], cell: word(knownUnit, 'unit_unknown') },
   route: {
     en: 'route',
@@ -93,7 +103,7 @@ export const COLUMNS: Record<string, ImportColumn> = {
     en: 'max_dose',
     nl: 'hoogste dosis',
     also: ['highest dose', 'max dosis', 'maximale dosis', 'maximumdosis'],
-    cell: orBlank(typedDoseSchema),
+    cell: orBlank(amount),
     optional: true,
   },
   times: {
@@ -107,14 +117,14 @@ export const COLUMNS: Record<string, ImportColumn> = {
     en: 'min_interval_hours',
     nl: 'minimale tussentijd (uur)',
     also: ['least interval (hours)', 'interval (hours)', 'interval (uur)', 'tussentijd (uur)'],
-    cell: orBlank(typedDoseSchema),
+    cell: orBlank(amount),
     optional: true,
   },
   endsOn: {
     en: 'end_date',
     nl: 'einddatum',
     also: ['ends on', 'last day', 'laatste dag'],
-    cell: orBlank(typedDateSchema),
+    cell: orBlank(date),
     optional: true,
   },
   instruction: {

@@ -1,6 +1,5 @@
 import {
   offerDelivery,
-  openOffers,
   toIso,
   type Circumstances,
   type Client,
@@ -82,13 +81,27 @@ export const findRequest = batched(async (db, ids: readonly string[]) =>
   inOrderOf(ids, await listRequests(db, ids), ({ request }) => request.id)
 );
 
+const selectOffered = perConnection((db) =>
+  db
+    .select({
+      id: requests.id,
+      holders: sql<string[]>`array_remove(involved, requester_id)`,
+      deviceId: sql<string>`particulars ->> 'deviceId'`,
+    })
+    .from(requests)
+    .where(sql`${involvesOneOfIds} and status = 'offered'`)
+    .prepare('offered')
+);
+
 /** The offers that a person holds, as the messages that announced them. */
 export const listOpenOffers = batched(
   async (db, userIds: readonly string[]): Promise<Delivery[][]> => {
-    const offers = (await listOpenRequestsOf(db, userIds)).flatMap(({ request }) =>
-      openOffers(request).map(({ userId }) => offerDelivery(request, userId))
+    const offered = await selectOffered(db).execute({ ids: userIds });
+    return userIds.map((userId) =>
+      offered
+        .filter(({ holders }) => holders.includes(userId))
+        .map(({ id, deviceId }) => offerDelivery(id, userId, deviceId))
     );
-    return userIds.map((userId) => offers.filter((offer) => offer.userId === userId));
   }
 );
 
@@ -96,26 +109,32 @@ const selectDue = perConnection((db) =>
   db
     .select(LOCKED_COLUMNS)
     .from(requests)
-    .where(sql`requests.due_at <= ${placeholder('now')}`)
+    .where(sql`requests.due_at <= ${placeholder('now')} and not ${isOneOfIds}`)
     .orderBy(asc(requests.dueAt))
     .limit(placeholder('limit'))
     .for('update', { skipLocked: true })
     .prepare('lock_due')
 );
 
-export function lockDueRequests(tx: Db, now: number, limit: number): Promise<LockedRequest[]> {
-  return selectDue(tx).execute({ now: toIso(now), limit });
+export function lockDueRequests(
+  tx: Db,
+  now: number,
+  limit: number,
+  except: string[]
+): Promise<LockedRequest[]> {
+  return selectDue(tx).execute({ now: toIso(now), limit, ids: except });
 }
 
 const selectNextDue = perConnection((db) =>
   db
     .select({ at: min(requests.dueAt) })
     .from(requests)
+    .where(sql`not ${isOneOfIds}`)
     .prepare('next_due')
 );
 
-export async function nextDueTime(db: Db): Promise<number> {
-  const [next] = await selectNextDue(db).execute();
+export async function nextDueTime(db: Db, except: string[] = []): Promise<number> {
+  const [next] = await selectNextDue(db).execute({ ids: except });
   return next?.at ? Date.parse(next.at) : Infinity;
 }
 

@@ -1,7 +1,8 @@
 import { TIMING, toIso } from '@duovink/core';
 import { sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import { transaction, type Db } from '../database/database';
+import { perConnection, transaction, type Db } from '../database/database';
 import { isPassing } from '../database/errors';
 import { startLoop, type Loop } from '../loop';
 import { lockDueRequests, lockRequests, nextDueTime, type LockedRequest } from './repository';
@@ -12,6 +13,12 @@ import { updateRequests } from './writer';
 const BATCH = 100;
 // Another replica may set an earlier timer while this one sleeps.
 const LONGEST_SLEEP_MS = 250;
+
+// Noted here and not in the row, because writing that row may be the very thing that fails.
+const recentFailures = perConnection(
+  () => new LRUCache<string, true>({ max: 1000, ttl: TIMING.lookAgain })
+);
+const setAside = ({ db }: Context): string[] => [...recentFailures(db).keys()];
 
 function tick(
   context: Context,
@@ -28,13 +35,11 @@ function tick(
   });
 }
 
-/** A request on which the rules throw is tried again later, and still expires on time. */
-async function setAside({ db, clock }: Context, id: string): Promise<void> {
-  const now = clock.now();
-  await db.execute(sql`update requests set due_at = least(deadline_at, ${toIso(now + TIMING.lookAgain)})
-    where id = ${id} and due_at <= ${toIso(now)}`);
-  await db.execute(sql`update requests set status = 'expired', resolved_at = deadline_at, due_at = null, revision = revision + 1
-    where id = ${id} and resolved_at is null and deadline_at <= ${toIso(now)}`);
+/** Even a request on which the rules throw must end at its deadline. */
+async function expireWithoutRules({ db, clock }: Context, id: string): Promise<void> {
+  await db.execute(sql`update requests
+    set status = 'expired', resolved_at = deadline_at, due_at = null, revision = revision + 1
+    where id = ${id} and resolved_at is null and deadline_at <= ${toIso(clock.now())}`);
 }
 
 /** After a batch failed, so that one bad row cannot jam the others. */
@@ -43,17 +48,19 @@ async function tickOneByOne(context: Context): Promise<void> {
   const due = await db
     .select({ id: requests.id })
     .from(requests)
-    .where(sql`due_at <= ${toIso(clock.now())}`)
+    .where(sql`due_at <= ${toIso(clock.now())} and id <> all(${sql.param(setAside(context))})`)
     .orderBy(requests.dueAt)
     .limit(BATCH)
     .for('update', { skipLocked: true });
   for (const { id } of due) {
+    const report = (err: unknown): void => log.error({ err, requestId: id }, 'a timer failed');
     try {
       await tick(context, (tx) => lockRequests(tx, [id], clock.now()));
-    } catch (err) {
-      if (isPassing(err)) throw err;
-      log.error({ err, requestId: id }, 'the rules failed on a request');
-      await setAside(context, id);
+    } catch (error) {
+      if (isPassing(error)) throw error;
+      report(error);
+      recentFailures(db).set(id, true);
+      await expireWithoutRules(context, id).catch(report);
     }
   }
 }
@@ -64,7 +71,9 @@ export async function fireDueTimers(
   onFired?: (lateMs: number) => void
 ): Promise<boolean> {
   try {
-    const rows = await tick(context, (tx) => lockDueRequests(tx, context.clock.now(), BATCH));
+    const rows = await tick(context, (tx) =>
+      lockDueRequests(tx, context.clock.now(), BATCH, setAside(context))
+    );
     for (const { request } of rows)
       onFired?.(context.clock.now() - Date.parse(String(request.dueAt)));
     return rows.length > 0;
@@ -79,7 +88,7 @@ export function startTimers(context: Context, onFired: (lateMs: number) => void)
   let dueAt = Infinity;
   return startLoop('timers', context.log, async () => {
     const fired = dueAt > context.clock.now() || (await fireDueTimers(context, onFired));
-    dueAt = await nextDueTime(context.db);
+    dueAt = await nextDueTime(context.db, setAside(context));
     const wait = dueAt - context.clock.now();
     // Due but locked: someone else is on it. The longer they take, the less often we look.
     if (!fired && wait <= 0) return Math.min(1 - wait / 4, 20);

@@ -27,12 +27,12 @@ function appearance({ status, progress, recordSync, administrationSync }: Reques
   ].join();
 }
 
-export function offerDelivery({ id, particulars }: RequestState, userId: string): Delivery {
-  return {
-    userId,
-    message: { type: 'offer', requestId: id },
-    exceptDeviceId: particulars.deviceId,
-  };
+export function offerDelivery(
+  requestId: string,
+  userId: string,
+  sendingDeviceId: string
+): Delivery {
+  return { userId, message: { type: 'offer', requestId }, exceptDeviceId: sendingDeviceId };
 }
 
 function deliveriesFor(before: RequestState, after: RequestState): Delivery[] {
@@ -42,7 +42,7 @@ function deliveriesFor(before: RequestState, after: RequestState): Delivery[] {
     .filter(({ ended }) => !ended)
     .map(({ userId }) => userId);
   return [
-    ...offered.map((userId) => offerDelivery(after, userId)),
+    ...offered.map((userId) => offerDelivery(requestId, userId, after.particulars.deviceId)),
     ...involvedIn(before)
       .filter((userId) => !offered.includes(userId))
       .map((userId): Delivery => ({ userId, message: { type: 'changed', requestId } })),

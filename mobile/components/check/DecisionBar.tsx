@@ -48,7 +48,7 @@ export function DecisionBar({
           />
         ))}
       <Failure error={approve.error} />
-      <Text variant="small" color="ink-soft" className="text-center">
+      <Text variant="barNote" color="ink-soft" className="text-center">
         {t('check.signingAs', { name: user.displayName })}
       </Text>
       <ButtonRow>

@@ -38,7 +38,7 @@ export function AdministrationBar({ id }: { id: string }): ReactNode {
   return (
     <>
       <Failure error={given.error} />
-      <Text variant="small" color="ink-soft" className="text-center">
+      <Text variant="barNote" color="ink-soft" className="text-center">
         {t('result.afterwards')}
       </Text>
       <ButtonRow>

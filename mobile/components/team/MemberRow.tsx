@@ -34,7 +34,7 @@ export function MemberRow({ member, onPress }: { member: Membership; onPress(): 
           onPress={onPress}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-70">
           <Avatar name={member.displayName} />
-          <View className="min-w-0 flex-1">
+          <View className="flex-1">
             <Text variant="strong">{member.displayName}</Text>
             <View className="flex-row flex-wrap items-center gap-x-3">
               <Text variant="small" color="ink-faint">

@@ -26,11 +26,11 @@ export function Header({ title, note, children }: Props): ReactNode {
         <BackButton />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="max-w-full">
-            <Text role="heading" variant="heading" color="white">
+            <Text role="heading" variant="barTitle" color="white">
               {title}
             </Text>
             {!!note && (
-              <Text variant="small" color="primary-pale" aria-live="polite">
+              <Text variant="barNote" color="primary-pale" aria-live="polite">
                 {note}
               </Text>
             )}
@@ -48,7 +48,7 @@ export function MainHeader({ title, note, children }: Props): ReactNode {
     <Gradient>
       <View className={`${COLUMN} flex-row items-center gap-2 px-4 py-5`}>
         <View className="flex-1">
-          <Text variant="small" color="primary-pale">
+          <Text variant="barNote" color="primary-pale">
             {note}
           </Text>
           <Text role="heading" variant="title" color="white">

@@ -26,9 +26,9 @@ export function Frame({ header, footer, children }: Props): ReactNode {
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       {header}
       <OfflineStrip />
-      <View className="flex-1">{children}</View>
+      <View className="min-h-[25%] flex-1">{children}</View>
       {!!footer && (
-        <View className="max-h-[60%] border-t border-line bg-white">
+        <View className="shrink border-t border-line bg-white">
           <ScrollView keyboardShouldPersistTaps="handled">
             <View className={`${COLUMN} gap-3 px-4 py-3`}>{footer}</View>
           </ScrollView>
