@@ -1,5 +1,6 @@
 import { importFile } from '@duovink/backend/import/service';
 import { exitWithOneLine } from '@duovink/backend/operator-error';
+import { writeExport } from '@duovink/backend/oversight/export';
 import { readSettings } from '@duovink/backend/settings';
 import { startBackend } from '@duovink/backend/start';
 import { dependenciesFor } from '@duovink/backend/wiring';
@@ -42,7 +43,10 @@ async function develop(): Promise<void> {
     PORT: String(apiPort),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });
-  const backend = await startBackend({ ...dependenciesFor(settings), importer: importFile });
+  const backend = await startBackend({
+    ...dependenciesFor(settings),
+    jobs: { importFile, writeExport },
+  });
   await seed(backend.context);
 
   const logins = SAMPLE_PEOPLE.map(

@@ -3,19 +3,24 @@ BEGIN
   RAISE EXCEPTION '%', TG_ARGV[0] USING ERRCODE = 'integrity_constraint_violation';
 END $$;
 --> statement-breakpoint
+CREATE FUNCTION guard_outcome() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF OLD.checker_id IS DISTINCT FROM NEW.checker_id
+    OR (OLD.administration IS NOT NULL AND OLD.administration IS DISTINCT FROM NEW.administration)
+    OR (OLD.resolved_at IS NOT NULL AND
+      (OLD.status, OLD.resolved_at, OLD.reject_reason, OLD.escalated, OLD.progress::text) IS DISTINCT FROM
+      (NEW.status, NEW.resolved_at, NEW.reject_reason, NEW.escalated, NEW.progress::text))
+  THEN
+    RAISE EXCEPTION 'a checker, final outcome or administration never changes'
+      USING ERRCODE = 'integrity_constraint_violation';
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+-- The condition is short, because PostgreSQL reads it anew for every statement.
 CREATE TRIGGER outcome_is_final BEFORE UPDATE ON requests FOR EACH ROW
-WHEN (OLD.resolved_at IS NOT NULL AND
-  (OLD.status, OLD.resolved_at, OLD.checker_id, OLD.reject_reason, OLD.escalated, OLD.progress::text) IS DISTINCT FROM
-  (NEW.status, NEW.resolved_at, NEW.checker_id, NEW.reject_reason, NEW.escalated, NEW.progress::text))
-EXECUTE FUNCTION refuse('a final outcome never changes');
---> statement-breakpoint
-CREATE TRIGGER one_checker BEFORE UPDATE ON requests FOR EACH ROW
-WHEN (OLD.checker_id IS NOT NULL AND OLD.checker_id IS DISTINCT FROM NEW.checker_id)
-EXECUTE FUNCTION refuse('a request has one checker');
---> statement-breakpoint
-CREATE TRIGGER administration_is_final BEFORE UPDATE ON requests FOR EACH ROW
-WHEN (OLD.administration IS NOT NULL AND OLD.administration IS DISTINCT FROM NEW.administration)
-EXECUTE FUNCTION refuse('a recorded administration never changes');
+WHEN (OLD.checker_id IS NOT NULL OR OLD.resolved_at IS NOT NULL)
+EXECUTE FUNCTION guard_outcome();
 --> statement-breakpoint
 CREATE TRIGGER what_was_sent_stays
 BEFORE UPDATE OF id, team_id, client_id, prescription_id, requester_id, created_at, deadline_at, particulars

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { importInWorker } from './import/in-worker';
+import { jobsInWorkers } from './jobs/in-workers';
 import { exitWithOneLine } from './operator-error';
 import { WEB_FOLDER } from './paths';
 import { readSettings } from './settings';
@@ -10,7 +10,7 @@ async function serve(): Promise<void> {
   const dependencies = dependenciesFor(readSettings(process.env));
   const backend = await startBackend({
     ...dependencies,
-    importer: importInWorker(new URL('import-worker.js', import.meta.url)),
+    jobs: jobsInWorkers(new URL('worker.js', import.meta.url)),
     webFolder: existsSync(`${WEB_FOLDER}/index.html`) ? WEB_FOLDER : undefined,
   });
   const signal = await new Promise((resolve) =>

@@ -3,15 +3,15 @@ import { accountRoutes } from './accounts/routes';
 import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import type { Context, Dependencies } from './context';
-import { openPool } from './database/database';
+import { openPool, PLAN_ONCE } from './database/database';
 import { rootCause } from './database/errors';
 import { migrateDatabase } from './database/migrate';
 import { startHousekeeping } from './housekeeping';
 import { createHttpApp } from './http/app';
 import type { Handlers } from './http/handlers';
 import { createMetrics, registerHealth } from './http/health';
-import type { Importer } from './import/in-worker';
 import { importRoutes } from './import/routes';
+import type { Jobs } from './jobs/jobs';
 import { startLoop, type Loop } from './loop';
 import { meRoutes } from './me/routes';
 import { OperatorError } from './operator-error';
@@ -28,7 +28,7 @@ import { teamRoutes } from './teams/routes';
 export interface BackendOptions extends Dependencies {
   /** The web build to serve, if there is one. */
   webFolder?: string;
-  importer: Importer;
+  jobs: Jobs;
   heartbeat?: Heartbeat;
 }
 
@@ -43,7 +43,7 @@ const CALLS_GET_TO_FINISH_MS = 10 * SECOND;
 /** Starts one replica. Production, development and the tests all come through here. */
 export async function startBackend({
   webFolder,
-  importer,
+  jobs,
   heartbeat,
   ...dependencies
 }: BackendOptions): Promise<Backend> {
@@ -53,12 +53,12 @@ export async function startBackend({
 
   const context: Context = {
     ...dependencies,
-    db: openPool(DATABASE_URL, log, { max: 10, query_timeout: 30 * SECOND }),
+    db: openPool(DATABASE_URL, log, { planning: PLAN_ONCE, max: 10, query_timeout: 30 * SECOND }),
   };
   // Connections of their own, so that a flood of calls cannot make a timer wait.
   const punctual: Context = {
     ...dependencies,
-    db: openPool(DATABASE_URL, log, { max: 2, query_timeout: 5 * SECOND }),
+    db: openPool(DATABASE_URL, log, { planning: PLAN_ONCE, max: 2, query_timeout: 5 * SECOND }),
   };
   await clock.follow?.(punctual.db);
 
@@ -83,8 +83,8 @@ export async function startBackend({
     ...requestRoutes(context, outbox.wake),
     ...photoRoutes(context),
     ...accountRoutes(context),
-    ...importRoutes(context, importer),
-    ...oversightRoutes(context),
+    ...importRoutes(context, jobs),
+    ...oversightRoutes(context, jobs),
   };
   const app = await createHttpApp(context, handlers, webFolder);
   registerHealth(app, context.db, vital, metrics);

@@ -73,15 +73,40 @@ function evidenceOf(
 
 /** The whole request, for a viewer who is known to be allowed to see it. */
 export function fullView(request: RequestState, viewer: Actor, moment: Moment): CheckRequest {
-  const { particulars, progress, dueAt, ...columns } = request;
-  const { requester, deviceId, ...sent } = particulars;
+  const { particulars, progress } = request;
+  const { requester, deviceId } = particulars;
   const { checker, verdict } = progress;
   const { warnings, recent } = evidenceOf(request, moment);
   const own = viewer.deviceId === deviceId ? undefined : offerHeldBy(request, viewer.user.id);
   const shown = own ?? currentOffer(request);
+  // Field by field: spreading these objects took a fifth of a poll's time.
   return {
-    ...columns,
-    ...sent,
+    id: request.id,
+    teamId: request.teamId,
+    clientId: request.clientId,
+    prescriptionId: request.prescriptionId,
+    requesterId: request.requesterId,
+    checkerId: request.checkerId,
+    status: request.status,
+    escalated: request.escalated,
+    createdAt: request.createdAt,
+    deadlineAt: request.deadlineAt,
+    resolvedAt: request.resolvedAt,
+    rejectReason: request.rejectReason,
+    recordSync: request.recordSync,
+    administration: request.administration,
+    administrationSync: request.administrationSync,
+    recordFailure: request.recordFailure,
+    revision: request.revision,
+    dose: particulars.dose,
+    unit: particulars.unit,
+    route: particulars.route,
+    plannedAt: particulars.plannedAt,
+    note: particulars.note,
+    client: particulars.client,
+    prescription: particulars.prescription,
+    photoIds: particulars.photoIds,
+    pack: particulars.pack,
     warnings,
     recent,
     requesterName: requester.displayName,

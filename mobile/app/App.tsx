@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { PublicSans_400Regular } from '@expo-google-fonts/public-sans/400Regular';
 import { PublicSans_600SemiBold } from '@expo-google-fonts/public-sans/600SemiBold';
 import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold';
@@ -25,7 +24,6 @@ function Gate(): ReactNode {
     PublicSans_400Regular,
     PublicSans_600SemiBold,
     PublicSans_700Bold,
-    ...Ionicons.font,
   });
   const { restored, token, me } = useSession((state) => state);
   if (!restored || !(fontsLoaded || fontError)) return <Splash />;

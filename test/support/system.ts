@@ -1,5 +1,6 @@
 import { createUser } from '@duovink/backend/accounts/administration';
 import { importFile } from '@duovink/backend/import/service';
+import { writeExport } from '@duovink/backend/oversight/export';
 import { nextDueTime } from '@duovink/backend/requests/repository';
 import { fireDueTimers } from '@duovink/backend/requests/timers';
 import { readSettings } from '@duovink/backend/settings';
@@ -33,7 +34,7 @@ export async function startSystem(record, { environment, ...options } = {}) {
     startBackend({
       ...dependenciesFor({ ...settings, PORT }, { write: (line) => logs.push(line) }),
       clock,
-      importer: importFile,
+      jobs: { importFile, writeExport },
       mailer: async (mail) => mails.push(mail),
       ...options,
     });

@@ -1,17 +1,17 @@
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
+import type { Jobs } from '../jobs/jobs';
 import { languageOf } from '../me/service';
 import { writeSpreadsheet } from '../spreadsheet';
 import { templateColumns } from './columns';
-import type { Importer } from './in-worker';
 
 export function importRoutes(
   context: Context,
-  importer: Importer
+  jobs: Jobs
 ): Handlers<'importFile' | 'getImportTemplate'> {
   return {
     importFile: ({ caller, teamId, body, query }) =>
-      importer(context, {
+      jobs.importFile(context, {
         teamId,
         actorId: caller.user.id,
         file: body,

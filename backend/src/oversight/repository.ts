@@ -76,8 +76,8 @@ export function listFailedWrites(db: Db, teamId: string): Promise<{ id: string }
     .where(and(eq(requests.teamId, teamId), isNotNull(requests.recordFailure)));
 }
 
-export function listClientsIn(db: Db, condition: SQL | undefined): Promise<{ clientId: string }[]> {
-  return db.selectDistinct({ clientId: requests.clientId }).from(requests).where(condition);
+export function listClientsIn(db: Db, condition: SQL | undefined): Promise<{ id: string }[]> {
+  return db.selectDistinct({ id: requests.clientId }).from(requests).where(condition);
 }
 
 export async function pageOfAccessLog(

@@ -1,11 +1,13 @@
 import { wholeList } from '@duovink/core';
 import { auditReads } from '../audit/repository';
 import type { Context } from '../context';
-import type { Handlers } from '../http/handlers';
+import type { Download, Handlers } from '../http/handlers';
+import type { Jobs } from '../jobs/jobs';
 import { pageOfRequests } from '../requests/history-repository';
 import { present } from '../requests/reading';
+import type { ExportJob } from './export';
 import { listHistoryPeople, loadOverview, pageOfAccessLog, teamRequests } from './repository';
-import { exportAccessLog, exportHistory, retryAllRecords } from './service';
+import { beginExport, retryAllRecords } from './service';
 
 type Names =
   | 'getOverview'
@@ -16,8 +18,12 @@ type Names =
   | 'listAccessLog'
   | 'exportAccessLog';
 
-export function oversightRoutes(context: Context): Handlers<Names> {
+export function oversightRoutes(context: Context, jobs: Jobs): Handlers<Names> {
   const { db, clock } = context;
+  const download = (job: ExportJob): Download => ({
+    fileName: `duovink-${job.of}.xlsx`,
+    content: jobs.writeExport(context, job),
+  });
   return {
     getOverview: ({ teamId, query }) => loadOverview(context, teamId, query),
     listTeamHistory: async ({ caller, teamId, query }) => {
@@ -29,7 +35,7 @@ export function oversightRoutes(context: Context): Handlers<Names> {
       return { items: await present(context, caller, items, 'history_read'), nextCursor };
     },
     listHistoryPeople: async ({ teamId }) => wholeList(await listHistoryPeople(db, teamId)),
-    exportHistory: (call) => exportHistory(context, call, call.query),
+    exportHistory: (call) => beginExport(context, call, 'history', call.query).then(download),
     retryAllRecords: (call) => retryAllRecords(context, call),
     listAccessLog: async ({ caller, teamId, query }) => {
       const page = await pageOfAccessLog(db, teamId, query);
@@ -43,6 +49,6 @@ export function oversightRoutes(context: Context): Handlers<Names> {
       ]);
       return page;
     },
-    exportAccessLog: (call) => exportAccessLog(context, call, call.query.clientId),
+    exportAccessLog: (call) => beginExport(context, call, 'log', call.query).then(download),
   };
 }

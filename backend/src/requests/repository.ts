@@ -41,18 +41,26 @@ export const STORED_COLUMNS = {
   recent: sql<Recent | null>`case when requests.resolved_at is null then ${recentOf(sql`requests.course_id`, sql`requests.id`)} end`,
 };
 
-const LOCKED_COLUMNS = { ...STORED_COLUMNS, courseId, roster: rosterOf(sql`requests.team_id`) };
+// Forwarding needs no circumstances. Unread, they count as changed, which nobody can approve.
+const LOCKED_COLUMNS = {
+  request: STATE_COLUMNS,
+  changed: sql<boolean>`true`,
+  recent: sql<Recent | null>`null`,
+  courseId,
+  roster: rosterOf(sql`requests.team_id`),
+};
 const { placeholder } = sql;
 const isOneOfIds = sql`requests.id = any(${placeholder('ids')})`;
 const involvesOneOfIds = sql`requests.resolved_at is null and requests.involved && ${placeholder('ids')}::uuid[]`;
 
 function lockWhere(
   name: string,
-  condition: SQL
+  condition: SQL,
+  columns: typeof LOCKED_COLUMNS = LOCKED_COLUMNS
 ): (tx: Db, ids: readonly string[], now: number) => Promise<LockedRequest[]> {
   const query = perConnection((db) =>
     db
-      .select(LOCKED_COLUMNS)
+      .select(columns)
       .from(requests)
       .where(condition)
       .orderBy(asc(requests.id))
@@ -73,6 +81,10 @@ function readWhere(
 }
 
 export const lockRequests = lockWhere('lock_requests', isOneOfIds);
+export const lockWithCircumstances = lockWhere('lock_with_circumstances', isOneOfIds, {
+  ...LOCKED_COLUMNS,
+  ...STORED_COLUMNS,
+});
 export const lockOpenRequestsOf = lockWhere('lock_open_requests', involvesOneOfIds);
 export const listRequests = readWhere('requests', isOneOfIds);
 export const listOpenRequestsOf = readWhere('open_requests', involvesOneOfIds);

@@ -18,6 +18,7 @@ import {
   lockClientOf,
   lockOpenRequestsOf,
   lockRequests,
+  lockWithCircumstances,
   type LockedRequest,
   type StoredRequest,
 } from './repository';
@@ -44,11 +45,7 @@ export function momentOf(
 }
 
 /** Reads the clock after the lock was won, so that time spent waiting for it counts. */
-export function applyRules(
-  store: Store,
-  locked: LockedRequest,
-  command: Command
-): Change & Transition {
+function applyRules(store: Store, locked: LockedRequest, command: Command): Change & Transition {
   const { request, roster, courseId } = locked;
   return {
     ...dispatch(request, command, { ...momentOf(store, locked), roster }),
@@ -76,32 +73,50 @@ export async function perform(
   id: string,
   action: Action
 ): Promise<CheckRequest> {
-  const { locked, outcome } = await transaction(store.db, async (tx) => {
+  const { locked, outcome } = await transaction(store.db, async (tx, commitWith) => {
     if (action.type === 'approve' || action.type === 'administer') await lockClientOf(tx, id);
-    const [row] = await lockRequests(tx, [id], store.clock.now());
+    // A decline is the one action that answers without the request and its warnings.
+    const lock = action.type === 'decline' ? lockRequests : lockWithCircumstances;
+    const [row] = await lock(tx, [id], store.clock.now());
     if (!row || !mayAct(row.request, asViewer(caller, row.request.teamId), action))
       throw new Refusal('not_found');
     const change = applyAction(store, row, caller, action);
     if (change.request.revision !== row.request.revision)
-      await updateRequests(tx, [change], store.clock.now());
+      await commitWith(updateRequests(tx, [change], store.clock.now()));
     return { locked: row, outcome: change };
   });
   if (outcome.refusal) throw new Refusal(outcome.refusal);
   return fullView(outcome.request, caller, momentOf(store, locked));
 }
 
+/** One transaction that locks some requests and runs a command on each. Returns them as they were. */
+export function runOnLocked(
+  store: Store,
+  lock: (tx: Db) => Promise<LockedRequest[]>,
+  command: Command
+): Promise<LockedRequest[]> {
+  return transaction(store.db, async (tx, commitWith) => {
+    const rows = await lock(tx);
+    await commitWith(
+      updateRequests(
+        tx,
+        rows.map((row) => applyRules(store, row, command)),
+        store.clock.now()
+      )
+    );
+    return rows;
+  });
+}
+
 export function confirmOffer(
   store: Store,
   { userId, deviceId }: { userId: string; deviceId: string },
   id: string
-): Promise<void> {
-  return transaction(store.db, async (tx) => {
-    const rows = await lockRequests(tx, [id], store.clock.now());
-    await updateRequests(
-      tx,
-      rows.map((row) => applyRules(store, row, { type: 'confirm', userId, deviceId })),
-      store.clock.now()
-    );
+): Promise<unknown> {
+  return runOnLocked(store, (tx) => lockRequests(tx, [id], store.clock.now()), {
+    type: 'confirm',
+    userId,
+    deviceId,
   });
 }
 

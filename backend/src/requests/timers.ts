@@ -2,13 +2,12 @@ import { TIMING, toIso } from '@duovink/core';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import { perConnection, transaction, type Db } from '../database/database';
+import { perConnection, type Db } from '../database/database';
 import { isPassing } from '../database/errors';
 import { startLoop, type Loop } from '../loop';
 import { lockDueRequests, lockRequests, nextDueTime, type LockedRequest } from './repository';
 import { requests } from './schema';
-import { applyRules } from './service';
-import { updateRequests } from './writer';
+import { runOnLocked } from './service';
 
 const BATCH = 100;
 // Another replica may set an earlier timer while this one sleeps.
@@ -24,15 +23,7 @@ function tick(
   context: Context,
   lock: (tx: Db) => Promise<LockedRequest[]>
 ): Promise<LockedRequest[]> {
-  return transaction(context.db, async (tx) => {
-    const rows = await lock(tx);
-    await updateRequests(
-      tx,
-      rows.map((row) => applyRules(context, row, { type: 'tick' })),
-      context.clock.now()
-    );
-    return rows;
-  });
+  return runOnLocked(context, lock, { type: 'tick' });
 }
 
 /** Even a request on which the rules throw must end at its deadline. */

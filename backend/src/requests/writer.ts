@@ -84,13 +84,13 @@ async function write(
   extra: Partial<Row>
 ): Promise<void> {
   const at = toIso(now);
-  const rows = changes.map(({ request, courseId }) => ({
-    ...request,
-    courseId,
-    dosedAt: dosedAt(request),
-    involved: involvedIn(request),
-    ...extra,
-  }));
+  const rows = changes.map(({ request, courseId }) =>
+    Object.assign(
+      { courseId, dosedAt: dosedAt(request), involved: involvedIn(request) },
+      request,
+      extra
+    )
+  );
   const events = changes.flatMap(({ event, request: { id, teamId, clientId } }) =>
     event ? [{ ...event, at, teamId, clientId, requestId: id }] : []
   );

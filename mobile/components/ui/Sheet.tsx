@@ -5,8 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
 import { BottomInset, COLUMN } from './Screen';
 
-const QUICK = { duration: 180 };
-
 function Handle(): ReactNode {
   return (
     <View className={`${COLUMN} -mb-0.5 items-center rounded-t-3xl bg-white py-3`}>
@@ -38,7 +36,8 @@ export function Sheet({
         enablePanDownToClose
         onClose={onClose}
         topInset={top + 24}
-        animationConfigs={QUICK}
+        // Someone is waiting with a syringe, so it does not slide in.
+        animateOnMount={false}
         handleComponent={Handle}
         backgroundComponent={null}
         // Left alone, it calls itself a slider.
