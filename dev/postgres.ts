@@ -40,6 +40,9 @@ export async function ensureDatabase(name: string): Promise<string> {
   return url.href;
 }
 
-export function dropDatabase(name: string): Promise<void> {
-  return onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+/** Not WITH (FORCE), which an ordinary user may not use while autovacuum is at work. */
+export async function dropDatabase(name: string): Promise<void> {
+  await onServer(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${pg.escapeLiteral(name)} and usename = current_user`);
+  await onServer(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }

@@ -8,7 +8,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: COLORS,
+    // Tailwind's reset paints a browser's placeholders in gray.400.
+    colors: { ...COLORS, gray: { 400: COLORS.placeholder } },
     fontFamily: FONTS,
     // In pixels, so that large text grows without its margins taking the room.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),

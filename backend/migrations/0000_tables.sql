@@ -45,6 +45,7 @@ CREATE TABLE "clients" (
 	"initials" text NOT NULL,
 	"birth_date" date NOT NULL,
 	"record_id" text NOT NULL,
+	"search_key" text NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	"record_check" text DEFAULT 'unchecked' NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,

@@ -109,6 +109,8 @@ export function fullView(request: RequestState, viewer: Actor, moment: Moment): 
     pack: particulars.pack,
     warnings,
     recent,
+    outdated:
+      request.status === 'approved' && !request.administration && moment.circumstances.changed,
     requesterName: requester.displayName,
     steps: progress.steps,
     recipientRole: progress.recipientRole,

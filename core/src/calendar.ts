@@ -31,16 +31,8 @@ export function wallClock(instant: number, timeZone: string): WallClock {
   zones.set(timeZone, zone);
   const minute = Math.floor(instant / MINUTE);
   if (zone.last?.minute !== minute) {
-    const part = Object.fromEntries(
-      zone.format.formatToParts(instant).map(({ type, value }) => [type, value])
-    );
-    zone.last = {
-      minute,
-      clock: {
-        date: `${part.year}-${part.month}-${part.day}`,
-        time: `${part.hour}:${part.minute}`,
-      },
-    };
+    const [day, month, year, hours, minutes] = zone.format.format(instant).split(/\D+/);
+    zone.last = { minute, clock: { date: `${year}-${month}-${day}`, time: `${hours}:${minutes}` } };
   }
   return zone.last.clock;
 }

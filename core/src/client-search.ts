@@ -10,19 +10,25 @@ export function fold(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-function spellings({ initials, birthDate, recordId }: Identity): string[] {
+/** Every spelling by which a client can be found. It starts with the initials. */
+export function searchKeyOf({ initials, birthDate, recordId }: Identity): string {
   const [year, month, day] = birthDate.split('-');
-  return [fold(initials), fold(recordId), `${day}${month}${year}`, `${year}${month}${day}`];
+  return [fold(initials), fold(recordId), `${day}${month}${year}`, `${year}${month}${day}`].join(
+    ' '
+  );
 }
 
-function matchesWord(client: Identity, word: string): boolean {
-  const padded = word.replace(/\b\d\b/g, '0$&');
-  return spellings(client).some((text) => text.includes(fold(word)) || text.includes(fold(padded)));
+/** For each word of a query, its readings: "5-6" may be part of a record id, or 5 June. */
+export function searchWordsOf(query: string): string[][] {
+  return query.split(/\s+/).map((word) => [fold(word), fold(word.replace(/\b\d\b/g, '0$&'))]);
 }
 
 /** Finds a client by initials, birth date (day first or year first), record id, or several. */
 export function matchesClient(client: Identity, query: string): boolean {
-  return query.split(/\s+/).every((word) => matchesWord(client, word));
+  const key = searchKeyOf(client);
+  return searchWordsOf(query).every((readings) =>
+    readings.some((reading) => key.includes(reading))
+  );
 }
 
 /** Marks each client who shares initials or a birth date with another in the list. */

@@ -26,6 +26,7 @@ import documentOutline from '@iconify-icons/ion/document-outline';
 import documentText from '@iconify-icons/ion/document-text';
 import downloadOutline from '@iconify-icons/ion/download-outline';
 import expand from '@iconify-icons/ion/expand';
+import eyeOffOutline from '@iconify-icons/ion/eye-off-outline';
 import eyeOutline from '@iconify-icons/ion/eye-outline';
 import handLeft from '@iconify-icons/ion/hand-left';
 import helpCircle from '@iconify-icons/ion/help-circle';
@@ -97,6 +98,7 @@ export const ICONS = {
   'document-text': documentText,
   'download-outline': downloadOutline,
   expand,
+  'eye-off-outline': eyeOffOutline,
   'eye-outline': eyeOutline,
   'hand-left': handLeft,
   'help-circle': helpCircle,

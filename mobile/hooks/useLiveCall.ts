@@ -13,7 +13,7 @@ export function useLiveCall<Name extends EndpointName>(
   input: CallInput<Name>
 ): UseQueryResult<CallResult<Name>> {
   return useCall(name, input, {
-    refetchInterval: 5 * SECOND,
+    refetchInterval: 10 * SECOND,
     gcTime: Infinity,
     subscribed: useIsFocused(),
   });

@@ -5,6 +5,7 @@ import type { Stores } from '../stores/create-stores';
 import {
   checksOf,
   latestOutcomeOf,
+  openRequestsOf,
   requestsIn,
   type RequestStoreState,
 } from '../stores/request-store';
@@ -25,7 +26,7 @@ function mayBeAsked(me: Me | null): boolean {
 const outcomesIn = ({ views }: RequestStoreState): string =>
   requestsIn(views)
     .filter(({ resolvedAt }) => resolvedAt)
-    .map(({ id, revision }) => id + revision)
+    .map(({ id, revision, outdated }) => id + revision + outdated)
     .join();
 
 /** Ties the stores to sign-in, the network, the foreground and the push channel. */
@@ -126,7 +127,10 @@ export function startLifecycle({
 
   let isRunning = false;
   function followDuty(): void {
-    const wanted = mayBeAsked(session.getState().me) && !connection.getState().notificationsRefused;
+    const awaitsOutcome = openRequestsOf(requests.getState().views, userId()).length > 0;
+    const wanted =
+      (mayBeAsked(session.getState().me) || awaitsOutcome) &&
+      !connection.getState().notificationsRefused;
     if (wanted === isRunning || (wanted && !isOnScreen())) return;
     isRunning = wanted;
     inBackground(
@@ -162,6 +166,7 @@ export function startLifecycle({
     if (token) inBackground(arrive());
   });
   requests.subscribe(followRequests);
+  requests.subscribe(followDuty);
   network.onChange((online) => {
     connection.setState({ online });
     if (online) resume(true);

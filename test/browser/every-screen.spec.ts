@@ -35,7 +35,10 @@ function cutOffAtLargeText() {
       (element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1)
     );
   });
-  return cutOff.map((element) => element.textContent || element.ariaLabel);
+  const squeezed = [...document.querySelectorAll('div[tabindex="0"]')].filter(
+    (area) => area.checkVisibility() && area.scrollHeight > 300 && area.clientHeight < 130
+  );
+  return [...cutOff, ...squeezed].map((element) => element.textContent || element.ariaLabel);
 }
 
 test('every screen holds in Dutch, 320 wide, at 200% text', async ({
@@ -46,8 +49,6 @@ test('every screen holds in Dutch, 320 wide, at 200% text', async ({
 }) => {
   const look = async (page, name) => {
     expect.soft(await page.evaluate(cutOffAtLargeText), name).toEqual([]);
-    await page.waitForTimeout(300);
-    await page.screenshot({ path: `screenshots/big/${name}.png` });
   };
   await tour({ system, record, camera, visit }, 'nl', look, {
     viewport: { width: 320, height: 640 },

@@ -215,3 +215,21 @@ test('a failed upload holds the request back, the checker zooms, and a rejected 
   await sees(anna, 'Bram, 08:00: Unclear photo');
   await expect(button(anna, 'Photo 1')).toBeHidden();
 });
+
+test('an approval stops saying "give" once the prescription changes, or an hour has passed', async ({
+  system,
+  ward,
+  anna,
+  bram,
+}) => {
+  await send(anna);
+  await acceptAndApprove(bram);
+  await sees(anna, 'You may give this dose');
+  await system.advance(2 * 3600);
+  await anna.reload();
+  await sees(anna, 'Checked 2 hours ago');
+  await expect(text(anna, 'You may give this dose')).toBeHidden();
+  await prescribe(ward, { active: false });
+  await sees(anna, 'Do not administer');
+  expect(await latestRequest(ward)).toMatchObject({ status: 'approved', warnings: [] });
+});

@@ -44,6 +44,28 @@ export function contractSuite(test) {
     ).toBe('400 timeout_out_of_range');
   });
 
+  test('a search ignores dots, case and accents, and marks a look-alike that it does not show', async ({
+    ward: {
+      karin,
+      anna,
+      team: { id },
+    },
+  }) => {
+    for (const body of [
+      { initials: 'É.v.D.', birthDate: '1941-11-02', recordId: 'A-7' },
+      { initials: 'EVD', birthDate: '1950-01-01', recordId: '8' },
+    ])
+      await karin.call('addClient', { id, body });
+    const search = async (q) =>
+      (await anna.call('listClients', { id, query: { q } })).items.map(
+        ({ recordId, lookAlike }) => [recordId, lookAlike]
+      );
+    for (const q of ['e.v.d 2-11-1941', '1941-11-02', 'a7'])
+      expect(await search(q)).toEqual([['A-7', true]]);
+    expect(await search('aj')).toEqual([['100231', false]]);
+    expect(await search('zz|.*')).toEqual([]);
+  });
+
   test('a request goes down the team, on to the backup, and into the record', async ({
     system,
     ward,

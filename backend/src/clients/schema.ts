@@ -23,6 +23,7 @@ export const clients = pgTable(
     initials: text().notNull(),
     birthDate: date({ mode: 'string' }).notNull(),
     recordId: text().notNull(),
+    searchKey: text().notNull(),
     archived: boolean().notNull().default(false),
     recordCheck: text().$type<Client['recordCheck']>().notNull().default('unchecked'),
     version: integer().notNull().default(1),

@@ -1,6 +1,5 @@
 import {
   markLookAlikes,
-  matchesClient,
   Refusal,
   SECOND,
   wallClock,
@@ -19,7 +18,14 @@ import { found, violates } from '../database/errors';
 import { RecordError } from '../record/care-record';
 import { announceEdits } from '../requests/writer';
 import type { TeamScope } from '../teams/service';
-import { getClient, listClients, lockClient } from './repository';
+import {
+  CLIENT_COLUMNS,
+  findClients,
+  findSimilarClients,
+  getClient,
+  lockClient,
+  withSearchKey,
+} from './repository';
 import { clients } from './schema';
 
 export async function searchClients(
@@ -27,12 +33,14 @@ export async function searchClients(
   { caller, teamId }: TeamScope,
   query: Parsed<'listClients', 'query'>
 ): Promise<List<ListedClient>> {
-  const listed = (await listClients(db, teamId)).filter(
-    ({ archived }) => archived === (query.archived === 'true')
+  const listing = { teamId, archived: query.archived === 'true' };
+  const offset = Number(query.cursor ?? 0);
+  const matches = await findClients(db, listing, query.q, offset, query.limit + 1);
+  const shown = matches.slice(0, query.limit);
+  const items = markLookAlikes([...shown, ...(await findSimilarClients(db, listing, shown))]).slice(
+    0,
+    shown.length
   );
-  const matches = markLookAlikes(listed).filter((client) => matchesClient(client, query.q));
-  const end = Number(query.cursor ?? 0) + query.limit;
-  const items = matches.slice(end - query.limit, end);
   await auditReads(
     db,
     clock.now(),
@@ -43,7 +51,7 @@ export async function searchClients(
       clientId: id,
     }))
   );
-  return { items, nextCursor: end < matches.length ? String(end) : null };
+  return { items, nextCursor: matches.length > query.limit ? String(offset + query.limit) : null };
 }
 
 /** A record that does not answer now is asked again before the first entry is written. */
@@ -79,8 +87,8 @@ export async function addClient(
     const client = found(
       await tx
         .insert(clients)
-        .values({ ...input, teamId, recordCheck })
-        .returning()
+        .values({ ...withSearchKey(input), teamId, recordCheck })
+        .returning(CLIENT_COLUMNS)
     );
     await audit(tx, context.clock.now(), [
       { action: 'client_added', actorId: caller.user.id, teamId, clientId: client.id },
@@ -124,7 +132,7 @@ export async function changeClient(
       ]);
       await announceEdits(tx, [clientId]);
     }
-    await tx.update(clients).set(after).where(eq(clients.id, clientId));
+    await tx.update(clients).set(withSearchKey(after)).where(eq(clients.id, clientId));
     return after;
   }).catch(refuseTakenRecordId);
 }

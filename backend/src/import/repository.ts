@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { withSearchKey } from '../clients/repository';
 import { clients, prescriptions } from '../clients/schema';
 import { givenRows, insertGivenRows } from '../database/bulk';
 import type { Db } from '../database/database';
@@ -25,7 +26,7 @@ export async function lockListed(
     .where(isListed)
     .for('no key update');
   return tx
-    .select(getTableColumns(prescriptions))
+    .select()
     .from(prescriptions)
     .where(sql`client_id = any(${sql.param(locked.map(({ id }) => id))})`);
 }
@@ -37,11 +38,12 @@ export async function applyPlan(
 ): Promise<void> {
   const withRows = (statement: string, rows: object[]): Promise<unknown> =>
     tx.$client.query(statement, [JSON.stringify(rows)]);
-  await withRows(insertGivenRows(clients), newClients);
+  await withRows(insertGivenRows(clients), newClients.map(withSearchKey));
   await withRows(
-    `update clients set initials = given.initials, archived = false, version = version + 1
-    from ${givenRows(clients, ['id', 'initials'])} where clients.id = given.id`,
-    changedClients
+    `update clients set initials = given.initials, search_key = given."searchKey",
+      archived = false, version = version + 1
+    from ${givenRows(clients, ['id', 'initials', 'searchKey'])} where clients.id = given.id`,
+    changedClients.map(withSearchKey)
   );
   await tx
     .update(prescriptions)

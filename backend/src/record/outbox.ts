@@ -8,13 +8,15 @@ import {
   leaseDueEntries,
   loadEntrySource,
   markVerified,
+  renewLease,
   retryLater,
   type Lease,
 } from './repository';
 
 const RETRY_AFTER_MS = [2 * SECOND, 4 * SECOND, 8 * SECOND];
 const LONGEST_RETRY_AFTER_MS = 60 * SECOND;
-const ATTEMPT_MS = 10 * SECOND;
+const CALL_MS = 10 * SECOND;
+const RECHECK_MS = 2 * SECOND;
 const MOST_AT_ONCE = 32;
 const LOOK_EVERY_MS = 250;
 
@@ -25,22 +27,28 @@ function addressee(copy: Client, current: Client): Client {
     : copy;
 }
 
-async function write(
-  { db, careRecord, settings }: Context,
-  { requestId, kind }: Lease
-): Promise<void> {
-  const signal = AbortSignal.timeout(ATTEMPT_MS);
+async function write({ db, careRecord, settings }: Context, lease: Lease): Promise<void> {
+  const { requestId, kind } = lease;
   const { request, client: current } = await loadEntrySource(db, requestId);
   const client = addressee(request.particulars.client, current);
-  const check = await careRecord.checkPatient(client, signal).catch((error: unknown) => {
-    // An earlier match stands while the record cannot say otherwise.
-    if (client.recordCheck !== 'match') throw error;
-  });
+  const check = await careRecord
+    .checkPatient(
+      client,
+      AbortSignal.timeout(client.recordCheck === 'match' ? RECHECK_MS : CALL_MS)
+    )
+    .catch((error: unknown) => {
+      // An earlier match stands while the record cannot say otherwise.
+      if (client.recordCheck !== 'match') throw error;
+    });
   if (check === 'differs')
     throw new RecordError('birth_date_differs', 'the record has another birth date');
   if (check === 'match' && client.recordCheck !== 'match') await markVerified(db, client);
   const entry = kind === 'check' ? checkEntry : administrationEntry;
-  await careRecord.write(entry(request, client.recordId, settings.TIME_ZONE), signal);
+  await renewLease(db, lease);
+  await careRecord.write(
+    entry(request, client.recordId, settings.TIME_ZONE),
+    AbortSignal.timeout(CALL_MS)
+  );
 }
 
 async function attempt(context: Context, lease: Lease): Promise<void> {

@@ -1,5 +1,6 @@
 import { toIso, type Client, type RecordFailure, type RequestState } from '@duovink/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { CLIENT_COLUMNS } from '../clients/repository';
 import { clients } from '../clients/schema';
 import { transaction, type Db, type Pool } from '../database/database';
 import { found } from '../database/errors';
@@ -14,11 +15,21 @@ export type Lease = typeof outbox.$inferSelect;
 const isStillHeld = ({ requestId, leaseId }: Lease): SQL | undefined =>
   and(eq(outbox.requestId, requestId), eq(outbox.leaseId, String(leaseId)));
 
-/** A lease runs on real time and outlasts one attempt, so an entry is written by one replica at a time. */
+// On real time, and longer than one call to the record, so that one replica writes at a time.
+const LEASE_END = sql`now() + interval '12 seconds'`;
+
+export async function renewLease(db: Db, lease: Lease): Promise<void> {
+  const { rowCount } = await db
+    .update(outbox)
+    .set({ leasedUntil: LEASE_END })
+    .where(isStillHeld(lease));
+  if (!rowCount) throw new Error('another replica has taken this entry over');
+}
+
 export function leaseDueEntries(db: Db, now: number, limit: number): Promise<Lease[]> {
   return db
     .update(outbox)
-    .set({ leaseId: sql`gen_random_uuid()`, leasedUntil: sql`now() + interval '12 seconds'` })
+    .set({ leaseId: sql`gen_random_uuid()`, leasedUntil: LEASE_END })
     .where(
       sql`ctid = any(array(select ctid from outbox
       where due_at <= ${toIso(now)} and (leased_until is null or leased_until < now())
@@ -33,7 +44,7 @@ export async function loadEntrySource(
 ): Promise<{ request: RequestState; client: Client }> {
   return found(
     await db
-      .select({ request: STATE_COLUMNS, client: clients })
+      .select({ request: STATE_COLUMNS, client: CLIENT_COLUMNS })
       .from(requests)
       .innerJoin(clients, eq(clients.id, requests.clientId))
       .where(eq(requests.id, requestId))

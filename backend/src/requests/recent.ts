@@ -5,7 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 export function recentOf(courseId: SQL, ownId: SQL = sql`null`): SQL<Recent> {
   const others = sql`requests as other where other.course_id = ${courseId} and other.id is distinct from ${ownId}`;
   const iso = (column: string): SQL =>
-    sql.raw(`to_char(other.${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+    sql.raw(`to_char(other.${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
   const requesterName = sql`'requesterName', other.particulars #> '{requester,displayName}'`;
   const checkerName = sql`'checkerName', other.progress #> '{checker,displayName}'`;
   return sql`json_build_object(

@@ -10,13 +10,13 @@ import {
   type Roster,
 } from '@duovink/core';
 import { asc, eq, getTableColumns, min, sql, type SQL } from 'drizzle-orm';
-import { PRESCRIPTION_COLUMNS } from '../clients/repository';
+import { CLIENT_COLUMNS, PRESCRIPTION_COLUMNS } from '../clients/repository';
 import { clients, prescriptions } from '../clients/schema';
 import { batched, inOrderOf } from '../database/batch';
 import { perConnection, type Db } from '../database/database';
 import { rosterOf } from '../teams/roster-repository';
 import { recentOf } from './recent';
-import { requests } from './schema';
+import { MAY_STILL_BE_GIVEN, requests } from './schema';
 
 export interface StoredRequest extends Omit<Circumstances, 'timeZone' | 'recent'> {
   request: RequestState;
@@ -35,7 +35,7 @@ export const STATE_COLUMNS = state;
 
 export const STORED_COLUMNS = {
   request: STATE_COLUMNS,
-  changed: sql<boolean>`requests.resolved_at is null and requests.basis <>
+  changed: sql<boolean>`${sql.raw(MAY_STILL_BE_GIVEN)} and requests.basis <>
     (select version from clients where clients.id = requests.client_id) +
     (select version from prescriptions where prescriptions.id = requests.prescription_id)`,
   recent: sql<Recent | null>`case when requests.resolved_at is null then ${recentOf(sql`requests.course_id`, sql`requests.id`)} end`,
@@ -161,7 +161,7 @@ export interface Subject {
 const selectSubject = perConnection((db) =>
   db
     .select({
-      client: clients,
+      client: CLIENT_COLUMNS,
       prescription: PRESCRIPTION_COLUMNS,
       courseId: prescriptions.courseId,
       roster: rosterOf(sql`clients.team_id`),

@@ -23,6 +23,10 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 
+/** SQL for a request that is open, or approved and not yet recorded as given or not given. */
+export const MAY_STILL_BE_GIVEN =
+  "(resolved_at is null or (status = 'approved' and administration is null))";
+
 /**
  * One row holds a whole request, so that a command locks, reads and writes just one.
  * It has no foreign keys, since it keeps its own copies. A trigger guards final outcomes.

@@ -4,7 +4,7 @@ import { columnsOf, givenRows, insertGivenRows } from '../database/bulk';
 import type { Db } from '../database/database';
 import { CHANNEL, sendPayloads, toPayloads } from '../push/notices';
 import { SYNC_FIELD } from '../record/schema';
-import { requests } from './schema';
+import { MAY_STILL_BE_GIVEN, requests } from './schema';
 
 type Row = typeof requests.$inferInsert;
 
@@ -34,11 +34,11 @@ const CHANGING = [
   'progress',
 ] as const;
 
-/** SQL that tells the people of some open requests to look again. */
-function tellOpenRequests(condition: string): string {
+/** SQL that tells the people of some requests to look again. */
+function tellRequests(condition: string): string {
   return `select pg_notify('${CHANNEL}', json_build_array(json_build_object('userId', person,
       'message', json_build_object('type', 'changed', 'requestId', id)))::text)
-    from (select id, involved from requests where resolved_at is null and ${condition}) as affected,
+    from (select id, involved from requests where ${condition}) as affected,
       unnest(involved) as person`;
 }
 
@@ -49,7 +49,7 @@ function withEffects(write: string): string {
     queued as (insert into outbox (request_id, kind, due_at)
       select * from json_to_recordset($4) as entry (id uuid, kind text, at timestamptz))
     ${sendPayloads('$5')}
-    union all ${tellOpenRequests('course_id = any($6::uuid[]) and id <> all($2::uuid[]) limit 100')}`;
+    union all ${tellRequests('resolved_at is null and course_id = any($6::uuid[]) and id <> all($2::uuid[]) limit 100')}`;
 }
 
 const INSERT = {
@@ -127,10 +127,7 @@ export async function updateRequests(tx: Db, changes: Change[], now: number): Pr
 
 /** Tells whoever is busy with a request for these clients that its basis may have changed. */
 export async function announceEdits(tx: Db, clientIds: string[]): Promise<void> {
-  await tx.$client.query(
-    tellOpenRequests(
-      'course_id in (select course_id from prescriptions where client_id = any($1))'
-    ),
-    [clientIds]
-  );
+  await tx.$client.query(tellRequests(`${MAY_STILL_BE_GIVEN} and client_id = any($1)`), [
+    clientIds,
+  ]);
 }

@@ -135,6 +135,9 @@ export const requestSchema = z.object({
   warnings: z.array(warningSchema),
   recent: recentSchema,
   status: statusSchema,
+  outdated: z
+    .boolean()
+    .describe('Approved and not yet given, but the prescription or client has changed since.'),
   steps: z.array(stepSchema),
   currentRecipientId: idSchema.nullable(),
   recipientRole: recipientRoleSchema.nullable().describe('Null while nobody can be reached.'),

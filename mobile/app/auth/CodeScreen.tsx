@@ -2,7 +2,8 @@ import { redeemCodeSchema } from '@duovink/core';
 import { useState, type ReactNode } from 'react';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button } from '../../components/ui/Button';
-import { EMAIL_INPUT, Field, NEW_PASSWORD_INPUT } from '../../components/ui/Field';
+import { EMAIL_INPUT, Field } from '../../components/ui/Field';
+import { PasswordField } from '../../components/ui/PasswordField';
 import { Submit } from '../../components/ui/Submit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStores } from '../../hooks/useStores';
@@ -54,13 +55,7 @@ export function CodeScreen({
           autoCapitalize="words"
         />
       )}
-      <Field
-        form={form}
-        name="password"
-        label={t('account.newPassword')}
-        hint={t('errors.password_too_short')}
-        {...NEW_PASSWORD_INPUT}
-      />
+      <PasswordField form={form} name="password" label={t('account.newPassword')} isNew />
       <Submit form={form} label={t('account.saveAndSignIn')} />
       <Button
         look="quiet"

@@ -6,6 +6,7 @@ import { LanguageChoice } from '../../components/LanguageChoice';
 import { Button } from '../../components/ui/Button';
 import { EMAIL_INPUT, Field } from '../../components/ui/Field';
 import { Notice } from '../../components/ui/Notice';
+import { PasswordField } from '../../components/ui/PasswordField';
 import { Submit } from '../../components/ui/Submit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useStores';
@@ -28,14 +29,7 @@ export function SignInScreen({ email, goTo }: AuthProps): ReactNode {
         {...EMAIL_INPUT}
         autoComplete="username"
       />
-      <Field
-        form={form}
-        name="password"
-        label={t('auth.password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-      />
+      <PasswordField form={form} name="password" label={t('auth.password')} />
       <Submit form={form} label={t('auth.signIn')} />
       <View className="flex-row flex-wrap justify-center">
         <Button

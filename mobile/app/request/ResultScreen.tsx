@@ -1,4 +1,4 @@
-import type { CheckRequest, FinalStatus } from '@duovink/core';
+import { TIMING, type CheckRequest, type FinalStatus } from '@duovink/core';
 import type { ReactNode } from 'react';
 import { Evidence } from '../../components/evidence/Evidence';
 import { CallForHelp } from '../../components/request/CallForHelp';
@@ -12,6 +12,7 @@ import { OwnRequestNotice } from '../../components/result/OwnRequestNotice';
 import { Verdict, VerdictBar } from '../../components/result/Verdict';
 import { Screen } from '../../components/ui/Screen';
 import { STATUS_LOOK } from '../../constants/status';
+import { useHasPassed } from '../../hooks/useServerTime';
 import { useMe } from '../../hooks/useStores';
 import type { Routes } from '../routes';
 
@@ -24,14 +25,23 @@ export function ResultScreen({ request, status, as }: Props): ReactNode {
   const isMine = request.requesterId === useMe().user.id;
   const isLive = as !== 'record';
   // A green screen means one thing: you may give this dose. Any other approval is only a record.
-  const isGoAhead = isMine && !as && !request.administration;
-  const ground =
-    status === 'approved' && !isGoAhead ? 'bg-primary-deep' : STATUS_LOOK[status].stripe;
+  const isStale = useHasPassed(request.deadlineAt, TIMING.timeTolerance);
+  const isGoAhead = isMine && !as && !request.administration && !request.outdated && !isStale;
+  const look = request.outdated ? 'expired' : status;
+  const ground = look === 'approved' && !isGoAhead ? 'bg-primary-deep' : STATUS_LOOK[look].stripe;
 
   return (
     <Screen
       header={<VerdictBar ground={ground} />}
-      hero={<Verdict request={request} status={status} ground={ground} isGoAhead={isGoAhead} />}
+      hero={
+        <Verdict
+          request={request}
+          status={status}
+          icon={STATUS_LOOK[look].icon}
+          ground={ground}
+          isGoAhead={isGoAhead}
+        />
+      }
       footer={isLive && <NextStep request={request} isMine={isMine} />}>
       {as === 'earlier' && <EarlierVersionNotice request={request} />}
       <OwnRequestNotice besides={request} />

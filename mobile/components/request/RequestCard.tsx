@@ -45,6 +45,9 @@ export const RequestCard = memo(function RequestCard({
               label={t(administration.given ? 'result.given' : 'result.notGiven')}
             />
           )}
+          {request.outdated && (
+            <Badge color="red" icon="hand-left" label={t('warning.prescription_changed')} />
+          )}
           {request.recordFailure && (
             <Badge color="red" icon="alert-circle" label={t('result.notInRecord')} />
           )}

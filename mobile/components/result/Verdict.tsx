@@ -2,12 +2,12 @@ import { MINUTE, type CheckRequest, type FinalStatus } from '@duovink/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { STATUS_LOOK } from '../../constants/status';
+
 import { useServerTime } from '../../hooks/useServerTime';
 import { useFormat, useT } from '../../hooks/useWords';
 import { Badge } from '../ui/Badge';
 import { BackButton } from '../ui/Header';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { useAnnouncement } from '../ui/Notice';
 import { COLUMN } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -45,15 +45,17 @@ interface Props {
   request: CheckRequest;
   status: FinalStatus;
   ground: string;
+  icon: IconName;
   isGoAhead: boolean;
 }
 
-export function Verdict({ request, status, ground, isGoAhead }: Props): ReactNode {
+export function Verdict({ request, status, icon, ground, isGoAhead }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const { administration, rejectReason, rejectText, requesterName: name, resolvedAt } = request;
 
   function explanation(): string {
+    if (request.outdated) return t('result.outdated');
     if (rejectReason)
       return `${t('result.doNotGive')}: ${rejectText ?? t(`rejectReason.${rejectReason}`)}`;
     if (status !== 'approved')
@@ -65,11 +67,13 @@ export function Verdict({ request, status, ground, isGoAhead }: Props): ReactNod
     return isGoAhead ? t('result.mayGive') : t('result.requestOf', { name });
   }
 
-  const answer = t(status === 'expired' ? 'result.expired' : `status.${status}`);
+  const answer = request.outdated
+    ? t('result.doNotGive')
+    : t(status === 'expired' ? 'result.expired' : `status.${status}`);
   useAnnouncement(`${answer}. ${explanation()}`);
   return (
     <View role="alert" className={`-mt-0.5 items-center gap-1 px-4 pb-6 ${ground}`}>
-      <Icon name={STATUS_LOOK[status].icon} size={72} color="white" />
+      <Icon name={icon} size={72} color="white" />
       <Text role="heading" variant="figure" color="white" className="text-center">
         {answer}
       </Text>

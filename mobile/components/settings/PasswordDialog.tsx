@@ -4,8 +4,8 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStores } from '../../hooks/useStores';
 import { useT } from '../../hooks/useWords';
 import { Dialog } from '../ui/Dialog';
-import { Field, NEW_PASSWORD_INPUT } from '../ui/Field';
 import { Notice } from '../ui/Notice';
+import { PasswordField } from '../ui/PasswordField';
 import { Submit } from '../ui/Submit';
 
 export function PasswordDialog({ onClose }: { onClose(): void }): ReactNode {
@@ -23,20 +23,8 @@ export function PasswordDialog({ onClose }: { onClose(): void }): ReactNode {
         <Notice tone="info" title={t('account.changed')} body={t('account.changedBody')} />
       ) : (
         <>
-          <Field
-            form={form}
-            name="currentPassword"
-            label={t('account.currentPassword')}
-            {...NEW_PASSWORD_INPUT}
-            autoComplete="current-password"
-          />
-          <Field
-            form={form}
-            name="newPassword"
-            label={t('account.newPassword')}
-            hint={t('errors.password_too_short')}
-            {...NEW_PASSWORD_INPUT}
-          />
+          <PasswordField form={form} name="currentPassword" label={t('account.currentPassword')} />
+          <PasswordField form={form} name="newPassword" label={t('account.newPassword')} isNew />
           <Submit form={form} />
         </>
       )}

@@ -46,6 +46,8 @@ export type InputProps = Omit<FrameProps, 'children'> &
   ComponentProps<typeof TextInput> & {
     large?: boolean;
     /** As high as a large one beside it. */ tall?: boolean;
+    /** A control that lies over the end of the box. */
+    accessory?: ReactNode;
     ref?: React.Ref<TextInput>;
   };
 
@@ -55,20 +57,24 @@ export function Input({
   error,
   large,
   tall = large,
+  accessory,
   ...props
 }: InputProps): ReactNode {
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={!!error}
-        placeholderTextColor={COLORS.placeholder}
-        autoCorrect={false}
-        autoComplete="off"
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`${FIELD_BOX} w-full py-2.5 text-ink web:outline-primary web:placeholder:text-placeholder ${error ? 'border-reject' : 'border-field-line'} ${large ? 'font-heavy text-3xl' : 'font-body text-base'} ${props.multiline ? 'min-h-24' : tall ? 'min-h-16' : 'min-h-12'}`}
-        {...props}
-      />
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={COLORS.placeholder}
+          autoCorrect={false}
+          autoComplete="off"
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={`${FIELD_BOX} w-full py-2.5 text-ink web:outline-primary web:placeholder:text-placeholder ${error ? 'border-reject' : 'border-field-line'} ${large ? 'font-heavy text-3xl' : 'font-body text-base'} ${props.multiline ? 'min-h-24' : tall ? 'min-h-16' : 'min-h-12'} ${accessory ? 'pr-12' : ''}`}
+          {...props}
+        />
+        {accessory}
+      </View>
     </Labelled>
   );
 }
@@ -102,8 +108,3 @@ export function Field<Values extends FieldValues, Valid>({
 }
 
 export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none' } as const;
-export const NEW_PASSWORD_INPUT = {
-  secureTextEntry: true,
-  autoCapitalize: 'none',
-  autoComplete: 'new-password',
-} as const;
