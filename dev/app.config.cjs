@@ -5,6 +5,8 @@ module.exports = {
   ...JSON.parse(
     JSON.stringify(expo)
       .replaceAll('"./', '"../mobile/')
+      // The notification plugin takes no icon from outside its project.
+      .replace('../mobile/assets/notification.png', './notification.png')
       .replaceAll('nl.duovink.app', 'nl.duovink.dev')
   ),
   name: 'Duovink dev',

@@ -1,6 +1,6 @@
 import { MARK } from '@duovink/mobile/constants/mark';
 import { COLORS } from '@duovink/mobile/constants/theme';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import wavefile from 'wavefile';
@@ -73,5 +73,6 @@ await mkdir(`${ASSETS}/sounds`, { recursive: true });
 await writeFile(`${ASSETS}/mark.svg`, markSvg(0.64, { ground: true, corner: 22 }));
 for (const [name, [svg, pixels]] of Object.entries(IMAGES))
   await sharp(Buffer.from(svg)).resize(pixels).toFile(`${ASSETS}/${name}.png`);
+await copyFile(`${ASSETS}/notification.png`, new URL('notification.png', import.meta.url));
 for (const [name, bytes] of Object.entries(SOUNDS))
   await writeFile(`${ASSETS}/sounds/${name}.wav`, bytes);

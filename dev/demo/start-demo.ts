@@ -38,10 +38,11 @@ async function populate(server: MemoryBackend, { session, t }: Stores): Promise<
       await coordinator.api('addPrescription', { id: client.id, body: terms });
   }
 
+  // After the visitor comes a colleague who passes requests on, then one who checks and asks.
   for (const [index, person] of SAMPLE_PEOPLE.filter(
     (each) => each !== SAMPLE_COORDINATOR
   ).entries()) {
-    const { id: userId, token, api } = await signIn(server, person);
+    const { token, api } = await signIn(server, person);
     const { email, role } = person;
     const isVisitor = person === SAMPLE_REQUESTER;
     // The visitor coordinates too, so that the Team tab can be tried.
@@ -56,12 +57,11 @@ async function populate(server: MemoryBackend, { session, t }: Stores): Promise<
         body: { email, startsAt: toIso(Date.now() - DAY), endsAt: toIso(Date.now() + DAY) },
       });
     await api('setAvailability', { body: { availability: 'available' } });
-    if (isVisitor) {
-      keepAsking(server, id, userId, (body) =>
-        inBackground(coordinator.api('sendRequest', { body }))
+    if (isVisitor) continue;
+    if (index === 2)
+      keepAsking(server, id, server.memory.accountFor(SAMPLE_REQUESTER.email).id, (body) =>
+        inBackground(api('sendRequest', { body }))
       );
-      continue;
-    }
     await api('setPushToken', { body: { pushToken: token } });
     const line = server.connect(token, (message) => {
       if (message.type !== 'offer') return;

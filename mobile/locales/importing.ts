@@ -83,6 +83,7 @@ export const importing = bilingual(
           'Bij het opslaan zijn tekens verloren gegaan; sla het op als xlsx of CSV UTF-8',
         number_damaged:
           'Excel heeft dit nummer veranderd; maak de kolom op als tekst en typ het opnieuw',
+        formula_failed: 'In deze cel staat de foutmelding van een formule',
         unit_unknown: 'Deze eenheid is onbekend',
         route_unknown: 'Deze toedieningsweg is onbekend',
         yes_or_no: 'Schrijf ja of nee',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
@@ -144,6 +144,15 @@ test.each([
   ['file_too_large', zipSync({ 'sheet.xml': new Uint8Array(101 * 1024 * 1024) }, { level: 1 })],
 ])('a file is refused as %s', async (code, file) => {
   expect((await read(file)).problems).toMatchObject([{ code }]);
+});
+
+test('a failed formula in an optional column is not taken for an empty cell', async () => {
+  const parts = unzipSync(await workbook('en', [...ROW.split(';'), 77]));
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = strToU8(strFromU8(parts[sheet]).replace('><v>77</v>', ' t="e"><v>#REF!</v>'));
+  expect((await read(zipSync(parts))).problems).toMatchObject([
+    { row: 2, column: 'max_dose', code: 'formula_failed' },
+  ]);
 });
 
 test('a file that is damaged at random is read or refused, and never throws', async () => {

@@ -38,6 +38,7 @@ const cellsSchema = z.object(
       z
         .string()
         .refine((text) => !GARBLED.test(text), 'text_damaged')
+        .refine((text) => !/^#[A-Z./0]+[!?]?$/.test(text), 'formula_failed')
         .pipe(cell),
     ])
   )

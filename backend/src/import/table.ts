@@ -40,14 +40,30 @@ function asText(cell: unknown): string {
   return String(cell ?? '');
 }
 
+/** The library gives a failed formula as an empty cell, which would pass for "no highest dose". */
+function markFailedFormulas(rows: string[][], xml: string): void {
+  for (const [, letters = '', row] of xml.matchAll(/<c r="([A-Z]+)(\d+)"[^<>]* t="e"/g)) {
+    const column =
+      [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+    const cells = rows[Number(row) - 1];
+    if (cells?.[column] === '') cells[column] = '#N/A';
+  }
+}
+
 async function readXlsx(bytes: Buffer): Promise<Table | ImportCause> {
   let unpacked = 0;
-  unzipSync(bytes, { filter: ({ originalSize }) => (unpacked += originalSize) < 0 });
+  const parts = unzipSync(bytes, {
+    filter: ({ originalSize }) => (unpacked += originalSize) <= MOST_UNPACKED_BYTES,
+  });
   if (unpacked > MOST_UNPACKED_BYTES) return 'file_too_large';
   const sheets = (await readWorkbook(bytes))
     .map(({ data }) => data.map((row) => row.map(asText)))
     .filter(hasHeader);
-  return sheets.length > 1 ? 'several_sheets' : { rows: sheets[0] ?? [] };
+  const [rows = [], another] = sheets;
+  if (another) return 'several_sheets';
+  for (const part of Object.values(parts))
+    markFailedFormulas(rows, Buffer.from(part).toString('latin1'));
+  return { rows };
 }
 
 export async function readTable(bytes: Buffer): Promise<Table | ImportCause> {

@@ -155,7 +155,6 @@ export interface Subject {
   prescription: Prescription;
   courseId: string;
   roster: Roster;
-  recent: Recent;
 }
 
 const selectSubject = perConnection((db) =>
@@ -165,7 +164,6 @@ const selectSubject = perConnection((db) =>
       prescription: PRESCRIPTION_COLUMNS,
       courseId: prescriptions.courseId,
       roster: rosterOf(sql`clients.team_id`),
-      recent: recentOf(sql`prescriptions.course_id`),
     })
     .from(prescriptions)
     .innerJoin(clients, eq(clients.id, placeholder('clientId')))
@@ -187,9 +185,9 @@ export async function findByKey(
   db: Db,
   requesterId: string,
   key: string
-): Promise<(StoredRequest & { bodyHash: string | null }) | undefined> {
+): Promise<{ id: string; bodyHash: string | null } | undefined> {
   const [stored] = await db
-    .select({ ...STORED_COLUMNS, bodyHash })
+    .select({ id: requests.id, bodyHash })
     .from(requests)
     .where(sql`${requests.requesterId} = ${requesterId} and ${idempotencyKey} = ${key}`);
   return stored;

@@ -3,9 +3,9 @@ import { hash, randomUUID } from 'node:crypto';
 import type { Caller } from '../auth/repository';
 import type { Store } from '../context';
 import { transaction } from '../database/database';
-import { violates } from '../database/errors';
+import { found, violates } from '../database/errors';
 import { attachPhotos } from '../photos/repository';
-import { findByKey, findRequest, findSubject } from './repository';
+import { findByKey, findRequest, findSubject, listRequests } from './repository';
 import { momentOf } from './service';
 import { insertRequest, type Change } from './writer';
 
@@ -16,14 +16,14 @@ async function create(
   caller: Caller,
   input: NewRequest,
   idempotencyKey?: string
-): Promise<CheckRequest> {
+): Promise<string> {
   const { db, clock } = store;
   const subject = await findSubject(db, input, clock.now());
   if (!subject) throw new Refusal('not_found');
-  const { client, prescription, courseId, roster, recent } = subject;
+  const { client, prescription, courseId, roster } = subject;
   const repeated = input.repeats ? (await findRequest(db, input.repeats))?.request : undefined;
 
-  const moment = momentOf(store, { changed: false, recent });
+  const moment = momentOf(store, { changed: false, recent: null });
   const { request, deliveries } = openRequest(
     { id: randomUUID(), actor: caller, input, client, prescription, repeated },
     { ...moment, roster }
@@ -44,7 +44,7 @@ async function create(
       await insertRequest(tx, change, key, moment.now);
     });
   }
-  return fullView(request, caller, moment);
+  return request.id;
 }
 
 /** A repeat of an earlier Send gives that request as it is now, even if it could not be made today. */
@@ -54,14 +54,15 @@ export async function sendRequest(
   input: NewRequest,
   key?: string
 ): Promise<CheckRequest> {
-  try {
-    return await create(store, caller, input, key);
-  } catch (error) {
+  const id = await create(store, caller, input, key).catch(async (error: unknown) => {
     const mayBeRepeat = error instanceof Refusal || violates(error, 'requests_by_key');
     const earlier = key && mayBeRepeat && (await findByKey(store.db, caller.user.id, key));
     if (!earlier) throw error;
     if (earlier.bodyHash !== hashOf(input))
-      throw new Refusal('idempotency_mismatch', undefined, earlier.request.id);
-    return fullView(earlier.request, caller, momentOf(store, earlier));
-  }
+      throw new Refusal('idempotency_mismatch', undefined, earlier.id);
+    return earlier.id;
+  });
+  // Its warnings are looked up only now, when the offer is already on its way.
+  const stored = found(await listRequests(store.db, [id]));
+  return fullView(stored.request, caller, momentOf(store, stored));
 }

@@ -14,6 +14,7 @@ export const IMPORT_CAUSES = {
   text_damaged: 'Characters were lost when this file was saved; save it as xlsx or CSV UTF-8',
   number_damaged: 'A spreadsheet reshaped this number; format the column as text and type it again',
 
+  formula_failed: "This cell holds a formula's error",
   unit_unknown: 'This unit is not known',
   route_unknown: 'This route is not known',
   yes_or_no: 'Write yes or no',
