@@ -1,4 +1,4 @@
-import type { RequestView } from '@duovink/core';
+import { SECOND, type RequestView } from '@duovink/core';
 import { useQuery } from '@tanstack/react-query';
 import { useRequests, useStores } from './useStores';
 
@@ -9,10 +9,15 @@ export function useRequestView(id: string): {
   retry(): void;
 } {
   const { requests } = useStores();
+  const view = useRequests((state) => state.views[id]);
+  // A change of prescription must reach an approval on screen, even without a push.
+  const mayBeGiven =
+    !!view && 'status' in view && view.status === 'approved' && !view.administration;
   const { error, refetch } = useQuery({
     queryKey: ['request', id],
     queryFn: () => requests.getState().refresh(id),
     gcTime: 0,
+    refetchInterval: mayBeGiven && 3 * SECOND,
   });
-  return { view: useRequests((state) => state.views[id]), error, retry: refetch };
+  return { view, error, retry: refetch };
 }

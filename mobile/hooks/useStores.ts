@@ -14,7 +14,7 @@ export const PersonContext = createContext<
   (Omit<Me, 'now' | 'languageChosen'> & { team: MyTeam | undefined }) | null
 >(null);
 
-export function useProvided<Value>(context: Context<Value | null>): Value {
+function useProvided<Value>(context: Context<Value | null>): Value {
   const value = useContext(context);
   if (!value) throw new Error('This component is rendered outside its provider.');
   return value;

@@ -1,19 +1,8 @@
 import { isFinal, type RequestView } from '@duovink/core';
-import type { Translate } from '../locales';
-import { checksOf, offersIn, type RequestStore } from '../stores/request-store';
-import type { SessionStore } from '../stores/session-store';
+import type { Stores } from '../stores/create-stores';
+import { checksOf, offersIn } from '../stores/request-store';
 import { inBackground } from '../utils/in-background';
-import type { Platform, SystemNotice } from './platform';
-import type { ServerClock } from './server-clock';
-
-interface Needs {
-  platform: Platform;
-  session: SessionStore;
-  requests: RequestStore;
-  clock: ServerClock;
-  t: Translate;
-  isOnScreen(): boolean;
-}
+import type { SystemNotice } from './platform';
 
 /** Rings for as long as there is an offer, and tells the requester her outcome. No notice names a client. */
 export function startAlerts({
@@ -23,7 +12,7 @@ export function startAlerts({
   clock,
   t,
   isOnScreen,
-}: Needs): void {
+}: Stores): void {
   let announced = new Set<string>();
   let nextLook: ReturnType<typeof setTimeout> | undefined;
 

@@ -1,27 +1,14 @@
-import type { Me } from '@duovink/core';
 import { focusManager } from '@tanstack/react-query';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 import type { Stores } from '../stores/create-stores';
 import {
   checksOf,
   latestOutcomeOf,
-  openRequestsOf,
   requestsIn,
   type RequestStoreState,
 } from '../stores/request-store';
 import { inBackground } from '../utils/in-background';
 import type { PushEvent, SystemNotice } from './platform';
-
-/** A coming shift counts, since Android lets a service start only while the app is on screen. */
-function mayBeAsked(me: Me | null): boolean {
-  return (
-    !!me &&
-    (me.shifts.length > 0 ||
-      me.teams.some(
-        ({ role, availability }) => role === 'coordinator' || availability === 'available'
-      ))
-  );
-}
 
 const outcomesIn = ({ views }: RequestStoreState): string =>
   requestsIn(views)
@@ -39,7 +26,6 @@ export function startLifecycle({
   queries,
   clock,
   t,
-  isOnScreen,
 }: Stores): void {
   const { push, notifier, ringer, network } = platform;
   const userId = (): string => session.getState().me?.user.id ?? '';
@@ -56,17 +42,15 @@ export function startLifecycle({
     inBackground(catchUp());
   }
 
+  /** Links before it asks, since a browser's question may stay unanswered for ever. */
+  async function linkAndAsk(): Promise<void> {
+    const { link, askPermission } = connection.getState();
+    await link();
+    if (connection.getState().notificationsRefused) await askPermission(false);
+  }
+
   async function arrive(): Promise<void> {
-    // Linked first, since a browser's question may stay unanswered for ever.
-    inBackground(
-      connection
-        .getState()
-        .link()
-        .finally(
-          () =>
-            connection.getState().notificationsRefused && connection.getState().askPermission(false)
-        )
-    );
+    inBackground(linkAndAsk());
     await catchUp();
     // A request may have ended while the app was closed.
     const missed = latestOutcomeOf(await history.getState().refreshCache(), userId(), clock.now());
@@ -125,53 +109,21 @@ export function startLifecycle({
     }
   }
 
-  let isRunning = false;
-  function followDuty(): void {
-    const awaitsOutcome = openRequestsOf(requests.getState().views, userId()).length > 0;
-    const wanted =
-      (mayBeAsked(session.getState().me) || awaitsOutcome) &&
-      !connection.getState().notificationsRefused;
-    if (wanted === isRunning || (wanted && !isOnScreen())) return;
-    isRunning = wanted;
-    inBackground(
-      notifier.stayRunning(
-        wanted ? { title: t('alerts.runningTitle'), body: t('alerts.runningBody') } : null
-      )
-    );
-  }
-
-  function followScreen(state: AppStateStatus): void {
-    focusManager.setFocused(state !== 'background');
-    if (state === 'active') resume(false);
-    if (notifier.background !== 'suspended') return;
-    if (state === 'active') inBackground(notifier.dismiss());
-    if (state !== 'background') return;
-    // iOS is about to freeze the app. Colleagues should skip us now, not after a timeout.
-    push.disconnect();
-    if (mayBeAsked(session.getState().me))
-      inBackground(
-        notifier.show(
-          { title: t('home.unreachable'), body: t('reach.onScreenTitle'), silent: true },
-          t('alerts.channel')
-        )
-      );
-  }
-
   push.onMessage(onPush);
-  connection.subscribe(followDuty);
   session.subscribe(({ token }, previous) => {
-    followDuty();
     if (token === previous.token) return;
     if (previous.token) leave();
     if (token) inBackground(arrive());
   });
   requests.subscribe(followRequests);
-  requests.subscribe(followDuty);
   network.onChange((online) => {
     connection.setState({ online });
     if (online) resume(true);
     else push.disconnect();
   });
-  AppState.addEventListener('change', followScreen);
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state !== 'background');
+    if (state === 'active') resume(false);
+  });
   inBackground(session.getState().restore());
 }

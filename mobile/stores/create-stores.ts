@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { translatorFor, type Translate } from '../locales';
 import { startAlerts } from '../services/alert-service';
 import { BackendError, failureCode, isUnanswered, type Api } from '../services/backend';
+import { startBackgroundDuty } from '../services/background-service';
 import { startLifecycle } from '../services/lifecycle-service';
 import type { Platform } from '../services/platform';
 import { createServerClock, type ServerClock } from '../services/server-clock';
@@ -76,6 +77,7 @@ export function createStores(platform: Platform): Stores {
     t: (key, values) => translatorFor(preferences.getState().language)(key, values),
   };
   startAlerts(stores);
+  startBackgroundDuty(stores);
   startLifecycle(stores);
   return stores;
 }

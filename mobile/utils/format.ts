@@ -18,11 +18,7 @@ const STYLES = {
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** Read and shown in UTC, so that no time zone can move it a day. */
-export function formatDate(
-  date: string,
-  language: Language,
-  style: keyof typeof STYLES = 'long'
-): string {
+function formatDate(date: string, language: Language, style: keyof typeof STYLES = 'long'): string {
   const format =
     formats.get(language + style) ??
     new Intl.DateTimeFormat(LOCALES[language], { ...STYLES[style], timeZone: 'UTC' });

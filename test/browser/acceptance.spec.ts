@@ -51,6 +51,9 @@ test('2: the first available colleague gets it within 5 s, and Waiting counts do
     '0:40',
   ])
     await sees(bram, detail);
+  await expect
+    .poll(async () => (await button(bram, 'Accept').boundingBox()).y)
+    .toBeCloseTo(780, -1);
   await expect(button(cleo, 'Accept')).toBeHidden();
   await sees(anna, 'Waiting for a colleague');
   await sees(anna, '3:00');

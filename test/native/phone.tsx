@@ -14,7 +14,7 @@ import { PASSWORD, setUpWard } from '../support/story';
 
 configure({ asyncUtilTimeout: 3000 });
 
-export const settle = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const settle = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 export const sees = async (words) =>
   expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
 export const type = async (label, text) =>
@@ -47,7 +47,7 @@ export function moveApp(state) {
   );
 }
 
-export async function signIn({ email, displayName }) {
+async function signIn({ email, displayName }) {
   await type('E-mail', email);
   await type('Password', PASSWORD);
   await tap('Sign in');

@@ -1,7 +1,7 @@
 import { startCareRecord } from '@duovink/dev/care-record/server';
 
 /** The stand-in care record, with a place to put a fault before or after it stores an entry. */
-export async function startFaultyCareRecord() {
+async function startFaultyCareRecord() {
   const faults = { before: null, after: null };
   const writes = [];
   const record = await startCareRecord(0, (app) => {

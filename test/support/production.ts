@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { until } from './until';
 
 const built = (name) => fileURLToPath(new URL(`../../backend/dist/${name}.js`, import.meta.url));
-export const SERVER = built('server');
+const SERVER = built('server');
 
 /** Runs a built entry point to its end, with these settings alone. */
 export function runBuilt(name, env, args = [], input = '') {

@@ -56,7 +56,10 @@ export async function tourChecking({ system, camera, t, open, signIn, stop }) {
   await tap(fatima, t('offer.accept'), t('photos.numbered', { n: 1 }));
   await stop(fatima, 'photo', t('photos.numbered', { n: 1 }));
   await tap(fatima, t('common.close'));
-  await fatima.getByRole('alert').first().scrollIntoViewIfNeeded();
+  await fatima
+    .getByRole('alert')
+    .first()
+    .evaluate((first) => first.scrollIntoView({ block: 'end' }));
   await stop(fatima, 'check-warnings', t('warning.too_soon'));
   await tap(fatima, t('check.reject'));
   await radio(fatima, t('rejectReason.other')).click();

@@ -10,7 +10,7 @@ for (const language of ['en', 'nl']) {
     test.slow();
     await mkdir('../docs/screenshots', { recursive: true });
     async function photograph(page, name) {
-      // Lets a sheet finish sliding.
+      // Lets a sheet or the camera settle.
       await page.waitForTimeout(400);
       const picture = await page.screenshot({ path: `screenshots/${language}/${name}.png` });
       if (language === 'en' && FOR_THE_README.includes(name))

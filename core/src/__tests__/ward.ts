@@ -1,9 +1,9 @@
 import { dispatch, NOTHING_RECENT, openOffers, openRequest, toIso, viewFor } from '../index';
 
 export const START = Date.parse('2027-03-01T08:00:00+01:00');
-export const ALL_TICKED = { client: true, medicine: true, dose: true, route: true, time: true };
+const ALL_TICKED = { client: true, medicine: true, dose: true, route: true, time: true };
 
-export const client = {
+const client = {
   id: 'client',
   teamId: 'team',
   initials: 'J.B.',

@@ -44,7 +44,7 @@ export type TextColor = keyof typeof TEXT_COLORS;
 
 const TABULAR: TextProps['style'] = { fontVariant: ['tabular-nums'] };
 
-export interface Props extends Omit<TextProps, 'style'> {
+interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof VARIANTS;
   color?: TextColor;
   /** For digits that tick or stand in columns. */
