@@ -51,9 +51,10 @@ test('2: the first available colleague gets it within 5 s, and Waiting counts do
     '0:40',
   ])
     await sees(bram, detail);
+  // The sheet rests on the bottom edge, which puts Accept under the thumb.
   await expect
-    .poll(async () => (await button(bram, 'Accept').boundingBox()).y)
-    .toBeCloseTo(780, -1);
+    .poll(() => button(bram, 'Accept').boundingBox())
+    .toMatchObject({ y: 768, height: 56 });
   await expect(button(cleo, 'Accept')).toBeHidden();
   await sees(anna, 'Waiting for a colleague');
   await sees(anna, '3:00');
