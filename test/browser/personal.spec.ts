@@ -1,6 +1,15 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser-test';
-import { button, radio, sees, signInAs, tab, tap, text } from '../support/screens';
+import {
+  acceptAndApprove,
+  button,
+  radio,
+  sees,
+  signInAs,
+  tab,
+  tap,
+  text,
+} from '../support/screens';
 
 const storedIn = (page) => page.evaluate(() => ({ ...localStorage, ...sessionStorage }));
 const notificationsOn = (page) =>
@@ -34,7 +43,8 @@ test('History opens offline from an encrypted cache, and nothing of it is left f
   ward,
   bram,
 }) => {
-  await ward.approved();
+  await ward.send();
+  await acceptAndApprove(bram);
   await tap(bram, 'Done');
   await tab(bram, 'History').click();
   await expect

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { connectPhone } from '../support/phone';
-import { seededRandom } from '../support/random';
+
 import { TICKED } from '../support/story';
 import { DEADLINE_MS } from './fast-time';
 
@@ -10,8 +10,7 @@ const DECISIONS = {
 };
 
 /** People who keep asking and checking. The ledger notes all that the server acknowledged to them. */
-export async function startTraffic(cluster, ward) {
-  const random = seededRandom(1);
+export async function startTraffic(cluster, ward, random) {
   const ledger = { answers: [], serverErrors: [] };
   const [tasks, phones] = [[], new Map()];
   const workers = [ward.anna, ward.bram, ward.cleo];
@@ -46,7 +45,7 @@ export async function startTraffic(cluster, ward) {
     const accepted = await insist(person, 'accept', { id });
     if (!accepted) return;
     // Some checkers are called away until about the deadline.
-    await sleep(random.chance(0.15) ? DEADLINE_MS - 500 + random.below(1000) : random.below(300));
+    await sleep(random.chance(0.15) ? DEADLINE_MS - 300 + random.below(1000) : random.below(300));
     const decision = random.chance(0.8) ? 'approve' : 'reject';
     const decided = await insist(person, decision, { id, body: DECISIONS[decision] });
     const requester = workers.find((worker) => worker.id === accepted.requesterId);
