@@ -36,13 +36,11 @@ export function rosterOf(memory: Memory, teamId: string): Roster {
         availableSince:
           place?.availability === 'available' ? Date.parse(place.availabilityUpdatedAt) : null,
         shifts: shifts.filter((shift) => shift.userId === userId).map(toSpan),
-        devices: memory
-          .devicesOf(userId)
-          .map(({ deviceId, line }) => ({
-            deviceId,
-            connected: !!line,
-            heardAt: line?.heardAt ?? 0,
-          })),
+        devices: memory.devicesOf(userId).map(({ deviceId, line }) => ({
+          deviceId,
+          connected: !!line,
+          heardAt: line?.heardAt ?? 0,
+        })),
       };
     }),
   };

@@ -85,12 +85,10 @@ test("the scanner's raw text, the picked time and a photo travel along, and no p
   await prepare();
   await tap('Scan pack');
   await elsewhere(() =>
-    screen
-      .UNSAFE_getByType(CameraView)
-      .props.onBarcodeScanned({
-        raw: '010871234567890610A1\x1d17290100',
-        data: '010871234567890610A117290100',
-      })
+    screen.UNSAFE_getByType(CameraView).props.onBarcodeScanned({
+      raw: '010871234567890610A1\x1d17290100',
+      data: '010871234567890610A117290100',
+    })
   );
   await tap('Add photo', 'Take photo', /Planned time, time/);
   await elsewhere(() => {
