@@ -1,15 +1,28 @@
+import { isFinal } from '@duovink/core';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { requestsIn } from '../stores/request-store';
 import { inBackground } from '../utils/in-background';
-import { useStores } from './useStores';
+import { useRequests, useStores } from './useStores';
 
-/** Keeps the screen on, for someone who chose that in order to stay reachable. */
+const KEEP_AWAKE_TAG = 'duovink';
+
+/**
+ * Disables the phone's auto-lock by user preference, and while any request is open: a locked
+ * iPhone receives no outcome, and a fingerprint sensor does not work through gloves.
+ */
 export function useKeepAwake(): void {
-  const wanted = useStore(useStores().preferences, (state) => state.keepAwake);
+  const isPreferenceEnabled = useStore(useStores().preferences, (state) => state.keepAwake);
+  const hasOpenRequest = useRequests(({ views }) =>
+    requestsIn(views).some(({ status }) => !isFinal(status))
+  );
+  const shouldKeepAwake = Platform.OS !== 'web' && (isPreferenceEnabled || hasOpenRequest);
+
   useEffect(() => {
-    if (!wanted) return;
-    inBackground(activateKeepAwakeAsync('reachable'));
-    return () => inBackground(deactivateKeepAwake('reachable'));
-  }, [wanted]);
+    if (!shouldKeepAwake) return;
+    inBackground(activateKeepAwakeAsync(KEEP_AWAKE_TAG));
+    return () => inBackground(deactivateKeepAwake(KEEP_AWAKE_TAG));
+  }, [shouldKeepAwake]);
 }

@@ -5,6 +5,7 @@ import notifee, {
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
 } from 'react-native-notify-kit';
@@ -43,7 +44,7 @@ export function createNotifier(): Notifier {
         await (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings());
     },
 
-    async show({ title, body, requestId, silent }, channelName): Promise<void> {
+    async show({ title, body, requestId, silent, delayMs }, channelName): Promise<void> {
       // On screen, a banner about a request would cover the request itself.
       if (requestId && AppState.currentState === 'active') return;
       const channelId = await notifee.createChannel({
@@ -53,7 +54,7 @@ export function createNotifier(): Notifier {
         sound: 'default',
         vibration: true,
       });
-      await notifee.displayNotification({
+      const notification: Notification = {
         id: requestId ?? ALERTS,
         title,
         body,
@@ -66,7 +67,15 @@ export function createNotifier(): Notifier {
           lightUpScreen: true,
         },
         ios: silent ? {} : { sound: 'default' },
-      });
+      };
+      if (delayMs === undefined) {
+        await notifee.displayNotification(notification);
+      } else {
+        await notifee.createTriggerNotification(notification, {
+          type: TriggerType.TIMESTAMP,
+          timestamp: Date.now() + delayMs,
+        });
+      }
     },
 
     dismiss: (requestId) =>

@@ -5,6 +5,7 @@ import attention from '../assets/sounds/attention.wav';
 import ring from '../assets/sounds/ring.wav';
 import type { Ringer } from '../services/platform';
 import { inBackground } from '../utils/in-background';
+import { createMediaVolume } from './media-volume';
 import { loadSound } from './sound';
 
 const VIBRATION = [0, 600, 900];
@@ -15,6 +16,7 @@ export function createRinger(): Ringer {
     attention: loadSound(attention, false),
     ring: loadSound(ring, true),
   };
+  const mediaVolume = createMediaVolume();
   let isRinging = false;
 
   function play(sound: keyof typeof sounds): void {
@@ -32,11 +34,13 @@ export function createRinger(): Ringer {
       if (ringing === isRinging) return;
       isRinging = ringing;
       if (ringing) {
+        inBackground(mediaVolume.raiseForRinging());
         play('ring');
         Vibration.vibrate(VIBRATION, true);
       } else {
         sounds.ring.stop();
         Vibration.cancel();
+        inBackground(mediaVolume.restoreOriginal());
       }
     },
   };

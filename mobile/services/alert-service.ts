@@ -1,6 +1,7 @@
-import { isFinal, type RequestView } from '@duovink/core';
+import { isFinal, SECOND, type RequestView } from '@duovink/core';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Stores } from '../stores/create-stores';
-import { checksOf, offersIn } from '../stores/request-store';
+import { checksOf, offersIn, openRequestsOf } from '../stores/request-store';
 import { inBackground } from '../utils/in-background';
 import type { SystemNotice } from './platform';
 
@@ -18,6 +19,11 @@ export function startAlerts({
 
   function notify(notice: SystemNotice): void {
     inBackground(notifier.show(notice, t('alerts.channel')));
+  }
+
+  /** Omits the outcome: without client and dose, "Approved" could be read as another request's. */
+  function notifyRequestEnded(requestId: string, delayMs?: number): void {
+    notify({ title: t('alerts.outcomeTitle'), body: t('alerts.outcomeBody'), requestId, delayMs });
   }
 
   function followOffers(): void {
@@ -50,13 +56,17 @@ export function startAlerts({
       before && 'status' in before && !isFinal(before.status) && isFinal(view.status);
     if (!justEnded || view.status === 'cancelled') return;
     ringer.signal(view.status === 'approved' ? 'approved' : 'attention');
-    // "Approved" without a client and a dose could be taken for another request's answer.
-    if (!isOnScreen())
-      notify({
-        title: t('alerts.outcomeTitle'),
-        body: t('alerts.outcomeBody'),
-        requestId: view.id,
-      });
+    if (!isOnScreen()) notifyRequestEnded(view.id);
+  }
+
+  /** A suspended app receives no outcome, but every request is final after its deadline. */
+  function scheduleDeadlineNotifications(appState: AppStateStatus): void {
+    const { me } = session.getState();
+    if (appState !== 'background' || !me) return;
+    for (const { id, deadlineAt } of openRequestsOf(requests.getState().views, me.user.id)) {
+      const remainingMs = Math.max(0, Date.parse(deadlineAt) - clock.now());
+      notifyRequestEnded(id, remainingMs + SECOND);
+    }
   }
 
   requests.subscribe(({ views }, previous) => {
@@ -65,4 +75,6 @@ export function startAlerts({
     for (const view of Object.values(views)) followOutcome(view, previous.views[view.id]);
   });
   notifier.onTap((requestId) => requests.setState({ wanted: requestId }));
+  if (notifier.background === 'suspended')
+    AppState.addEventListener('change', scheduleDeadlineNotifications);
 }

@@ -26,6 +26,8 @@ export interface SystemNotice {
   /** A later notice about the same request replaces this one. */
   requestId?: string;
   silent?: boolean;
+  /** Phones only: the OS shows the notification after this delay, even if the app is suspended. */
+  delayMs?: number;
 }
 
 /** Something that the person must mend before alerts are dependable. */

@@ -1,20 +1,27 @@
+import { startStopwatch } from '../utils/stopwatch';
+
 export interface ServerClock {
   now(): number;
-  /** Takes the `now` of an answer to a call that began at `askedAt`, by performance.now(). */
-  learn(serverNow: string, askedAt: number): void;
+  /** `serverNow` is the `now` field of a response that took `roundTripMs` to arrive. */
+  synchronize(serverNow: string, roundTripMs: number): void;
   subscribe(listener: () => void): () => void;
 }
 
 /** The server's time, so that a phone whose own clock is off counts the same seconds. */
 export function createServerClock(): ServerClock {
   const listeners = new Set<() => void>();
-  let offset = Date.now() - performance.now();
+  let timeAtLastSync = Date.now();
+  let getMsSinceLastSync = startStopwatch();
+  const estimateServerTime = (): number => timeAtLastSync + getMsSinceLastSync();
+
   return {
-    now: () => Math.floor(performance.now() + offset),
-    learn(serverNow, askedAt): void {
-      const time = Date.parse(serverNow);
-      // The server spoke between the call and its answer, so a slow answer never turns time back.
-      offset = Math.min(Math.max(offset, time - performance.now()), time - askedAt);
+    now: () => Math.floor(estimateServerTime()),
+    synchronize(serverNow, roundTripMs): void {
+      // The estimate is clamped, not replaced, so that a slow response cannot set the clock back.
+      const lowerBound = Date.parse(serverNow);
+      const upperBound = lowerBound + roundTripMs;
+      timeAtLastSync = Math.min(Math.max(estimateServerTime(), lowerBound), upperBound);
+      getMsSinceLastSync = startStopwatch();
       for (const listener of listeners) listener();
     },
     subscribe(listener): () => void {

@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import pLimit from 'p-limit';
 import type * as z from 'zod';
 import type { Platform } from './platform';
 
@@ -18,13 +19,8 @@ export interface Vault {
 }
 
 export function createVault({ secrets, storage }: Platform): Vault {
-  // One at a time, so that a slow write cannot land after a wipe.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(work, work);
-    queue = result;
-    return result;
-  }
+  // Prevents a slow write from completing after a wipe.
+  const runSerially = pLimit(1);
 
   async function currentKey(): Promise<AESEncryptionKey | null> {
     const encoded = await secrets.getItem(KEY);
@@ -37,14 +33,14 @@ export function createVault({ secrets, storage }: Platform): Vault {
   }
 
   return {
-    wipe: () => inTurn(wipe),
+    wipe: () => runSerially(wipe),
     open: () =>
-      inTurn(async () => {
+      runSerially(async () => {
         await wipe();
         await secrets.setItem(KEY, await (await AESEncryptionKey.generate()).encoded('base64'));
       }),
     read: (shelf, schema) =>
-      inTurn(async () => {
+      runSerially(async () => {
         const [key, sealed] = await Promise.all([
           currentKey(),
           storage.getItem(`duovink.${shelf}`),
@@ -55,7 +51,7 @@ export function createVault({ secrets, storage }: Platform): Vault {
         // Another tab of this browser, with its own key, may have written last.
       }).catch(() => null),
     write: (shelf, value) =>
-      inTurn(async () => {
+      runSerially(async () => {
         const key = await currentKey();
         if (!key) return;
         const sealed = await aesEncryptAsync(new TextEncoder().encode(JSON.stringify(value)), key);

@@ -8,6 +8,7 @@ import { startLifecycle } from '../services/lifecycle-service';
 import type { Platform } from '../services/platform';
 import { createServerClock, type ServerClock } from '../services/server-clock';
 import { createVault } from '../services/vault-service';
+import { startStopwatch } from '../utils/stopwatch';
 import { createConnectionStore, type ConnectionStore } from './connection-store';
 import { createHistoryStore, type HistoryStore } from './history-store';
 import { createPreferenceStore, type PreferenceStore } from './preference-store';
@@ -34,13 +35,13 @@ export function createStores(platform: Platform): Stores {
   const api: Api = async (name, input) => {
     const { token } = session.getState();
     const isSamePerson = (): boolean => session.getState().token === token;
-    const askedAt = performance.now();
+    const getRoundTripMs = startStopwatch();
     try {
       const answer = await platform.backend.call(name, input, token ?? undefined);
       // An answer for whoever was here before must not reach the next person's screen.
       if (!isSamePerson()) throw new BackendError('signed_out');
       const now = (answer as { now?: string } | undefined)?.now;
-      if (now) clock.learn(now, askedAt);
+      if (now) clock.synchronize(now, getRoundTripMs());
       connection.setState({ online: true });
       return answer;
     } catch (error) {

@@ -18,7 +18,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@iconify-icons|nativewind|standard-navigation|i18n-js|make-plural))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|@iconify-icons|nativewind|standard-navigation|i18n-js|make-plural|p-limit|yocto-queue))',
     '/plugin/',
     '/babel-preset/',
   ],

@@ -22,14 +22,31 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: async () => {},
-}));
 jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
 }));
+
+jest.mock('expo-keep-awake', () => {
+  const activeTags = new Set();
+  return {
+    activeTags,
+    activateKeepAwakeAsync: jest.fn(async (tag) => activeTags.add(tag)),
+    deactivateKeepAwake: async (tag) => activeTags.delete(tag),
+  };
+});
+
+jest.mock('react-native-volume-manager', () => {
+  let volume = 1;
+  return {
+    VolumeManager: {
+      getVolume: async () => ({ volume }),
+      setVolume: async (newVolume) => {
+        volume = newVolume;
+      },
+    },
+  };
+});
 
 jest.mock('expo-audio', () => {
   const playing = new Set();

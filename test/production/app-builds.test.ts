@@ -92,3 +92,19 @@ test('a store build asks only for the permissions that the app uses', async () =
     Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key))
   ).toEqual(['NSCameraUsageDescription']);
 });
+
+// Its iOS module switches the audio session to a category that the mute switch silences.
+test.for(['mobile', 'dev'])(
+  'the iOS project in %s/ does not link react-native-volume-manager',
+  async (projectDirectory) => {
+    const { stdout } = await promisify(execFile)(
+      'npx',
+      ['expo-modules-autolinking', 'react-native-config', '--platform', 'ios', '--json'],
+      { cwd: projectDirectory, env }
+    );
+
+    const linkedModules = Object.keys(JSON.parse(stdout).dependencies);
+    expect(linkedModules).toContain('react-native-notify-kit');
+    expect(linkedModules).not.toContain('react-native-volume-manager');
+  }
+);
