@@ -28,6 +28,8 @@ import downloadOutline from '@iconify-icons/ion/download-outline';
 import expand from '@iconify-icons/ion/expand';
 import eyeOffOutline from '@iconify-icons/ion/eye-off-outline';
 import eyeOutline from '@iconify-icons/ion/eye-outline';
+import flashlight from '@iconify-icons/ion/flashlight';
+import flashlightOutline from '@iconify-icons/ion/flashlight-outline';
 import handLeft from '@iconify-icons/ion/hand-left';
 import helpCircle from '@iconify-icons/ion/help-circle';
 import home from '@iconify-icons/ion/home';
@@ -100,6 +102,8 @@ export const ICONS = {
   expand,
   'eye-off-outline': eyeOffOutline,
   'eye-outline': eyeOutline,
+  flashlight,
+  'flashlight-outline': flashlightOutline,
   'hand-left': handLeft,
   'help-circle': helpCircle,
   home,

@@ -103,7 +103,7 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-camera', () => {
-  const { Component } = require('react');
+  const { Component, useState } = require('react');
   class CameraView extends Component {
     componentDidMount() {
       this.props.onCameraReady?.();
@@ -115,7 +115,13 @@ jest.mock('expo-camera', () => {
       return null;
     }
   }
-  return { CameraView, useCameraPermissions: () => [{ granted: true }] };
+  const permission = { granted: true };
+  function useCameraPermissions() {
+    const [status, setStatus] = useState({ ...permission });
+    const refreshStatus = async () => setStatus({ ...permission });
+    return [status, refreshStatus, refreshStatus];
+  }
+  return { CameraView, permission, useCameraPermissions };
 });
 
 jest.mock('expo-image-manipulator', () => {
