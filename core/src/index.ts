@@ -1,4 +1,5 @@
 export * from './access';
+export * from './administration';
 export * from './calendar';
 export * from './client-search';
 export * from './contract/clients';

@@ -16,6 +16,10 @@ export const REFUSALS = {
   year_two_digits: [400, 'Write the year with four digits'],
   birth_date_invalid: [400, 'A birth date lies between 1900 and today'],
   time_invalid: [400, 'A time of day looks like 08:00'],
+  given_at_out_of_range: [
+    400,
+    "givenAt must be between the request's resolvedAt and the current time",
+  ],
   period_invalid: [400, 'The end must come after the start'],
   shift_too_long: [400, 'A shift lasts at most 31 days'],
   timeout_out_of_range: [400, 'The timeout is a whole number of seconds from 20 to 60'],

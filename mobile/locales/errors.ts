@@ -37,6 +37,10 @@ const PAIRS: Record<FailureCode, [en: string, nl: string]> = {
     'Een geboortedatum ligt tussen 1900 en vandaag',
   ],
   time_invalid: ['Write times as 08:00, 17:30', 'Schrijf tijden als 08:00, 17:30'],
+  given_at_out_of_range: [
+    'Choose a time between the check and now',
+    'Kies een tijd tussen de controle en nu',
+  ],
   period_invalid: ['The end must come after the start', 'Het einde moet na het begin liggen'],
   shift_too_long: ['A shift lasts at most 31 days', 'Een dienst duurt hoogstens 31 dagen'],
   timeout_out_of_range: ['Choose 20 to 60 seconds', 'Kies 20 tot 60 seconden'],

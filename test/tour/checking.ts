@@ -82,5 +82,13 @@ export async function tourChecking({ system, camera, t, open, signIn, stop }) {
   await stop(ruben, 'offer-lost', t('offer.lost.expired'));
   await stop(sanne, 'expired', t('result.expired'));
   await tap(sanne, t('common.back'));
+
+  await system.advance(30 * 60);
+  await tap(sanne, new RegExp(t('status.approved')));
+  await sees(sanne, t('result.checkedAgo', { age: t('time.minutesAgo', { n: 33 }) }));
+  await tap(sanne, t('result.given'));
+  await radio(sanne, t('result.timeOption.custom')).click();
+  await stop(sanne, 'given-time', t('result.whenGiven'));
+  await tap(sanne, t('common.back'));
   return sanne;
 }

@@ -135,10 +135,18 @@ export function historyColumns({ language, timeZone }: Locale): ExportColumn<Req
       ({ administration }) => administration && yesOrNo(administration.given),
     ],
     [
+      'Given at',
+      'Toegediend op',
+      20,
+      ({ administration }) =>
+        administration?.given ? onTheWall(administration.at, timeZone) : null,
+      'moment',
+    ],
+    [
       'Recorded',
       'Vastgelegd',
       20,
-      ({ administration }) => onTheWall(administration?.at, timeZone),
+      ({ administration }) => onTheWall(administration?.recordedAt, timeZone),
       'moment',
     ],
     ['Why not given', 'Waarom niet toegediend', 30, ({ administration }) => administration?.reason],

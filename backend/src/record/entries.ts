@@ -195,20 +195,24 @@ export function administrationEntry(
 ): MedicationAdministration {
   if (!request.administration) throw new Error('nothing was recorded about this dose');
   const { checker, about } = decisionOf(request, recordId);
-  const { given, reason, at } = request.administration;
+  const { given, reason, at, recordedAt } = request.administration;
   const { requester, prescription, dose, unit, route } = request.particulars;
   const role = (code: string): CodeableConcept => ({
     coding: [{ system: 'http://terminology.hl7.org/CodeSystem/med-admin-perform-function', code }],
   });
+  const outcomeLines: [label: string, text: string][] = given
+    ? [
+        ['Dosis', `${formatDose({ dose, unit }, 'nl')}, ${words.route[route]}`],
+        ['Toegediend op', localTime(at, timeZone)],
+      ]
+    : [['Reden', String(reason)]];
   return {
     resourceType: 'MedicationAdministration',
     ...about,
     text: narrative(given ? 'Toegediend' : 'Niet toegediend', [
       ['Medicijn', prescription.medicineName],
-      given
-        ? ['Dosis', `${formatDose({ dose, unit }, 'nl')}, ${words.route[route]}`]
-        : ['Reden', String(reason)],
-      ['Vastgelegd op', localTime(at, timeZone)],
+      ...outcomeLines,
+      ['Vastgelegd op', localTime(recordedAt, timeZone)],
       ['Door', named(requester)],
       ['Gecontroleerd door', named(checker)],
     ]),

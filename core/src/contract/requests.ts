@@ -155,7 +155,14 @@ export const requestSchema = z.object({
   rejectText: z.string().nullable(),
   recordSync: recordSyncSchema.nullable(),
   administration: z
-    .object({ given: z.boolean(), reason: z.string().nullable(), at: instantSchema })
+    .object({
+      given: z.boolean(),
+      reason: z.string().nullable(),
+      at: instantSchema.describe(
+        'When the dose was given. Equal to recordedAt if it was not given.'
+      ),
+      recordedAt: instantSchema,
+    })
     .nullable(),
   administrationSync: recordSyncSchema.nullable(),
   recordFailure: recordFailureSchema.nullable(),
@@ -217,6 +224,12 @@ export const rejectionSchema = z
 export type Rejection = z.infer<typeof rejectionSchema>;
 
 export const administrationSchema = z
-  .object({ given: z.boolean(), reason: remarkSchema })
+  .object({
+    given: z.boolean(),
+    reason: remarkSchema,
+    givenAt: instantSchema
+      .nullish()
+      .describe('Defaults to the current time. Ignored if given is false.'),
+  })
   .refine(({ given, reason }) => given || !!reason, { error: 'required', path: ['reason'] });
 export type Administration = z.infer<typeof administrationSchema>;

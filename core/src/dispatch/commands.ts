@@ -1,3 +1,4 @@
+import { isGivenAtInRange } from '../administration';
 import { toIso } from '../calendar';
 import { isFinal, type Administration, type Approval, type Rejection } from '../contract/requests';
 import { comparePack } from '../pack';
@@ -122,17 +123,29 @@ function decide(draft: RequestState, actor: Actor, decision: Decision, world: Wo
   draft.recordSync = 'pending';
 }
 
-function administer(
+function recordAdministration(
   draft: RequestState,
   { user }: Actor,
-  { given, reason }: Administration,
+  { given, reason, givenAt }: Administration,
   now: number
 ): Outcome {
   if (user.id !== draft.requesterId) return 'requester_only';
-  if (draft.status !== 'approved') return 'not_approved';
+  const approvedAt = draft.resolvedAt;
+  if (draft.status !== 'approved' || !approvedAt) return 'not_approved';
   if (draft.administration)
     return draft.administration.given === given ? undefined : 'already_recorded';
-  draft.administration = { given, reason: (!given && reason) || null, at: toIso(now) };
+
+  let effectiveTime = now;
+  if (given && givenAt) {
+    if (!isGivenAtInRange(givenAt, approvedAt, now)) return 'given_at_out_of_range';
+    effectiveTime = Math.max(Date.parse(givenAt), Date.parse(approvedAt));
+  }
+  draft.administration = {
+    given,
+    reason: given ? null : (reason ?? null),
+    at: toIso(effectiveTime),
+    recordedAt: toIso(now),
+  };
   draft.administrationSync = 'pending';
 }
 
@@ -168,7 +181,7 @@ export function carryOut(
     case 'reject':
       return decide(draft, actor, action, world);
     case 'administer':
-      return administer(draft, actor, action, now);
+      return recordAdministration(draft, actor, action, now);
     case 'retry_record':
       return retryRecord(draft);
   }

@@ -2,24 +2,48 @@ import { administrationSchema, type Administration } from '@duovink/core';
 import { useState, type ReactNode } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAction } from '../../hooks/useServerData';
+import { useHasPassed } from '../../hooks/useServerTime';
 import { useStores } from '../../hooks/useStores';
 import { useT } from '../../hooks/useWords';
+import { RECENT_MS } from '../../stores/request-store';
 import { ReasonActions, ReasonText } from '../request/Reason';
 import { Button } from '../ui/Button';
 import { Failure } from '../ui/Notice';
 import { ButtonRow } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { GivenTimeForm } from './GivenTimeForm';
 
-export function AdministrationBar({ id }: { id: string }): ReactNode {
+export function AdministrationBar({
+  id,
+  approvedAt,
+}: {
+  id: string;
+  approvedAt: string;
+}): ReactNode {
   const t = useT();
   const { requests } = useStores();
-  const [isExplaining, setExplaining] = useState(false);
-  const record = (body: Administration): Promise<unknown> =>
+  const [openForm, setOpenForm] = useState<'givenTime' | 'reason' | null>(null);
+  // For an older approval, the time of the tap may not be the time of the dose.
+  const requiresGivenTime = useHasPassed(approvedAt, RECENT_MS);
+  const recordAdministration = (body: Administration): Promise<unknown> =>
     requests.getState().command('recordAdministration', { id, body });
-  const given = useAction(() => record({ given: true }));
-  const form = useSchemaForm(administrationSchema, { given: false, reason: '' }, record);
+  const given = useAction(() => recordAdministration({ given: true }));
+  const form = useSchemaForm(
+    administrationSchema,
+    { given: false, reason: '' },
+    recordAdministration
+  );
 
-  if (isExplaining) {
+  if (openForm === 'givenTime') {
+    return (
+      <GivenTimeForm
+        approvedAt={approvedAt}
+        onSubmit={(givenAt) => recordAdministration({ given: true, givenAt })}
+        onBack={() => setOpenForm(null)}
+      />
+    );
+  }
+  if (openForm === 'reason') {
     return (
       <>
         <ReasonText
@@ -30,7 +54,7 @@ export function AdministrationBar({ id }: { id: string }): ReactNode {
         <ReasonActions
           form={form}
           label={t('result.saveNotGiven')}
-          onBack={() => setExplaining(false)}
+          onBack={() => setOpenForm(null)}
         />
       </>
     );
@@ -48,14 +72,14 @@ export function AdministrationBar({ id }: { id: string }): ReactNode {
           look="secondary"
           label={t('result.notGiven')}
           disabled={given.isPending}
-          onPress={() => setExplaining(true)}
+          onPress={() => setOpenForm('reason')}
         />
         <Button
           large
           className="grow-[2]"
           label={t('result.given')}
           busy={given.isPending}
-          onPress={given.mutate}
+          onPress={requiresGivenTime ? () => setOpenForm('givenTime') : given.mutate}
         />
       </ButtonRow>
     </>

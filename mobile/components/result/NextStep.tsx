@@ -74,8 +74,9 @@ export function NextStep({
 }): ReactNode {
   const t = useT();
   const goBack = useGoBack();
-  const { id, status, administration } = request;
+  const { id, status, administration, resolvedAt } = request;
   if (!isMine || administration) return <Button large label={t('common.done')} onPress={goBack} />;
-  if (status === 'approved') return <AdministrationBar id={id} />;
+  if (status === 'approved' && resolvedAt)
+    return <AdministrationBar id={id} approvedAt={resolvedAt} />;
   return status === 'expired' ? <SendAgain request={request} /> : <Reopen id={id} />;
 }
