@@ -1,3 +1,4 @@
+import { findLaterDose, isUnrecordedApproval } from './administration';
 import { toIso } from './calendar';
 import type { Role } from './contract/people';
 import { isFinal, type CheckRequest, type LostOffer, type RequestView } from './contract/requests';
@@ -79,6 +80,8 @@ export function fullView(request: RequestState, viewer: Actor, moment: Moment): 
   const { warnings, recent } = evidenceOf(request, moment);
   const own = viewer.deviceId === deviceId ? undefined : offerHeldBy(request, viewer.user.id);
   const shown = own ?? currentOffer(request);
+  const isRequester = viewer.user.id === request.requesterId;
+  const laterDose = isRequester ? findLaterDose(request, moment.circumstances.recent) : null;
   // Field by field: spreading these objects took a fifth of a poll's time.
   return {
     id: request.id,
@@ -109,8 +112,8 @@ export function fullView(request: RequestState, viewer: Actor, moment: Moment): 
     pack: particulars.pack,
     warnings,
     recent,
-    outdated:
-      request.status === 'approved' && !request.administration && moment.circumstances.changed,
+    outdated: isUnrecordedApproval(request) && (moment.circumstances.changed || laterDose !== null),
+    laterDose,
     requesterName: requester.displayName,
     steps: progress.steps,
     recipientRole: progress.recipientRole,

@@ -15,6 +15,8 @@ export const TIMING = {
   recentRejection: HOUR,
   defaultInterval: HOUR,
   timeTolerance: HOUR,
+  /** How long after `deadlineAt` the app shows an approval as permission to give the dose. */
+  approvalValidity: HOUR,
   photoFreshness: HOUR,
 } as const;
 

@@ -1,4 +1,4 @@
-import { SECOND, type RequestView } from '@duovink/core';
+import { isUnrecordedApproval, SECOND, type RequestView } from '@duovink/core';
 import { useQuery } from '@tanstack/react-query';
 import { useRequests, useStores } from './useStores';
 
@@ -10,14 +10,13 @@ export function useRequestView(id: string): {
 } {
   const { requests } = useStores();
   const view = useRequests((state) => state.views[id]);
-  // A change of prescription must reach an approval on screen, even without a push.
-  const mayBeGiven =
-    !!view && 'status' in view && view.status === 'approved' && !view.administration;
+  // A prescription change or a later dose can make an approval on screen outdated.
+  const shouldPoll = !!view && 'status' in view && isUnrecordedApproval(view);
   const { error, refetch } = useQuery({
     queryKey: ['request', id],
     queryFn: () => requests.getState().refresh(id),
     gcTime: 0,
-    refetchInterval: mayBeGiven && 3 * SECOND,
+    refetchInterval: shouldPoll && 3 * SECOND,
   });
   return { view, error, retry: refetch };
 }

@@ -13,6 +13,7 @@ import {
   text,
   tick,
 } from '../support/screens';
+import { TICKED } from '../support/story';
 
 const prescribe = (ward, body) =>
   ward.karin.call('changePrescription', { id: ward.prescription.id, body });
@@ -146,7 +147,9 @@ test('Home reminds until the dose is recorded, and a second dose too soon warns 
   await sees(anna, 'Still to record: given or not?');
   await tap(anna, /Approved/);
   await sees(anna, 'Checked 20 minutes ago');
-  await tap(anna, 'Given', 'Done');
+  await tap(anna, 'Given');
+  await radio(anna, 'Just now').click();
+  await tap(anna, 'Save as given', 'Done');
   await expect(text(anna, 'Still to record: given or not?')).toBeHidden();
   await prepare(anna);
   await bothAreWarned(anna, bram, 'Possible double dose');
@@ -232,4 +235,22 @@ test('an approval stops saying "give" once the prescription changes, or an hour 
   await prescribe(ward, { active: false });
   await sees(anna, 'Do not administer');
   expect(await latestRequest(ward)).toMatchObject({ status: 'approved', warnings: [] });
+});
+
+test('an approval turns to "Do not administer" when a colleague gets the same dose approved', async ({
+  system,
+  ward,
+  anna,
+  bram,
+}) => {
+  await send(anna);
+  await acceptAndApprove(bram);
+  await sees(anna, 'You may give this dose');
+  await system.advance(600);
+
+  const { id } = await ward.bram.call('accept', await ward.send({}, ward.cleo));
+  await ward.bram.call('approve', { id, body: { ...TICKED, seen: ['too_soon'] } });
+
+  await sees(anna, 'Do not administer');
+  await sees(anna, 'After your check: 8 units approved today 08:10 by Bram for Cleo');
 });

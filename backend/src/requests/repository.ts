@@ -20,7 +20,7 @@ import { MAY_STILL_BE_GIVEN, requests } from './schema';
 
 export interface StoredRequest extends Omit<Circumstances, 'timeZone' | 'recent'> {
   request: RequestState;
-  /** Null for a final request, which has its own copy. */
+  /** Null unless the request is open or an unrecorded approval. */
   recent: Recent | null;
 }
 
@@ -38,7 +38,7 @@ export const STORED_COLUMNS = {
   changed: sql<boolean>`${sql.raw(MAY_STILL_BE_GIVEN)} and requests.basis <>
     (select version from clients where clients.id = requests.client_id) +
     (select version from prescriptions where prescriptions.id = requests.prescription_id)`,
-  recent: sql<Recent | null>`case when requests.resolved_at is null then ${recentOf(sql`requests.course_id`, sql`requests.id`)} end`,
+  recent: sql<Recent | null>`case when ${sql.raw(MAY_STILL_BE_GIVEN)} then ${recentOf(sql`requests.course_id`, sql`requests.id`)} end`,
 };
 
 // Forwarding needs no circumstances. Unread, they count as changed, which nobody can approve.

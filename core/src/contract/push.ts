@@ -22,7 +22,5 @@ export const CLOSE_CODES = {
   badFrame: 4400,
   signedOut: 4401,
   unknownPushToken: 4403,
-  silent: 4408,
-  replaced: 4409,
   tooManyFrames: 4429,
 } as const;

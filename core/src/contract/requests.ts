@@ -137,7 +137,12 @@ export const requestSchema = z.object({
   status: statusSchema,
   outdated: z
     .boolean()
-    .describe('Approved and not yet given, but the prescription or client has changed since.'),
+    .describe(
+      'Approved and unrecorded, but the prescription or client has changed, or laterDose is set.'
+    ),
+  laterDose: recentSchema.shape.lastDose.describe(
+    'For the requester of an unrecorded approval: a dose that was approved or given after it.'
+  ),
   steps: z.array(stepSchema),
   currentRecipientId: idSchema.nullable(),
   recipientRole: recipientRoleSchema.nullable().describe('Null while nobody can be reached.'),

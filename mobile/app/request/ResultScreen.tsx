@@ -25,7 +25,7 @@ export function ResultScreen({ request, status, as }: Props): ReactNode {
   const isMine = request.requesterId === useMe().user.id;
   const isLive = as !== 'record';
   // A green screen means one thing: you may give this dose. Any other approval is only a record.
-  const isStale = useHasPassed(request.deadlineAt, TIMING.timeTolerance);
+  const isStale = useHasPassed(request.deadlineAt, TIMING.approvalValidity);
   const isGoAhead = isMine && !as && !request.administration && !request.outdated && !isStale;
   const look = request.outdated ? 'expired' : status;
   const ground = look === 'approved' && !isGoAhead ? 'bg-primary-deep' : STATUS_LOOK[look].stripe;

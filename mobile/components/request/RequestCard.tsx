@@ -46,7 +46,11 @@ export const RequestCard = memo(function RequestCard({
             />
           )}
           {request.outdated && (
-            <Badge color="red" icon="hand-left" label={t('warning.prescription_changed')} />
+            <Badge
+              color="red"
+              icon="hand-left"
+              label={t(request.laterDose ? 'warning.too_soon' : 'warning.prescription_changed')}
+            />
           )}
           {request.recordFailure && (
             <Badge color="red" icon="alert-circle" label={t('result.notInRecord')} />

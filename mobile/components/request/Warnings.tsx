@@ -19,7 +19,11 @@ interface Basis {
   recent: Recent;
 }
 
-function describeLastDose({ lastDose }: Recent, t: Translate, format: Formatter): string {
+export function describeLastDose(
+  lastDose: Recent['lastDose'],
+  t: Translate,
+  format: Formatter
+): string {
   if (!lastDose) return t('warnings.noLastDose');
   const { given, at, requesterName, checkerName } = lastDose;
   return t(given ? 'warnings.lastGiven' : 'warnings.lastApproved', {
@@ -50,7 +54,7 @@ function explain(
     case 'planned_for_another_time':
       return prescribed(prescription.times.join(', '));
     case 'too_soon':
-      return describeLastDose(recent, t, format);
+      return describeLastDose(recent.lastDose, t, format);
     case 'other_request_open':
       return (
         otherOpen &&
@@ -103,7 +107,7 @@ export function PrescriptionDetails({
       </Detail>
       <Detail label={t('prescription.endsOn')}>{endsOn && format.date(endsOn)}</Detail>
       <Detail label={t('warnings.lastDose')}>
-        {recent && describeLastDose(recent, t, format)}
+        {recent && describeLastDose(recent.lastDose, t, format)}
       </Detail>
     </>
   );

@@ -2,9 +2,9 @@ import { MINUTE, type CheckRequest, type FinalStatus } from '@duovink/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useServerTime } from '../../hooks/useServerTime';
 import { useFormat, useT } from '../../hooks/useWords';
+import { describeLastDose } from '../request/Warnings';
 import { Badge } from '../ui/Badge';
 import { BackButton } from '../ui/Header';
 import { Icon, type IconName } from '../ui/Icon';
@@ -54,7 +54,9 @@ export function Verdict({ request, status, icon, ground, isGoAhead }: Props): Re
   const format = useFormat();
   const { administration, rejectReason, rejectText, requesterName: name, resolvedAt } = request;
 
-  function explanation(): string {
+  function getExplanation(): string {
+    if (request.laterDose)
+      return t('result.laterDose', { dose: describeLastDose(request.laterDose, t, format) });
     if (request.outdated) return t('result.outdated');
     if (rejectReason)
       return `${t('result.doNotGive')}: ${rejectText ?? t(`rejectReason.${rejectReason}`)}`;
@@ -70,7 +72,7 @@ export function Verdict({ request, status, icon, ground, isGoAhead }: Props): Re
   const answer = request.outdated
     ? t('result.doNotGive')
     : t(status === 'expired' ? 'result.expired' : `status.${status}`);
-  useAnnouncement(`${answer}. ${explanation()}`);
+  useAnnouncement(`${answer}. ${getExplanation()}`);
   return (
     <View role="alert" className={`-mt-0.5 items-center gap-1 px-4 pb-6 ${ground}`}>
       <Icon name={icon} size={72} color="white" />
@@ -78,7 +80,7 @@ export function Verdict({ request, status, icon, ground, isGoAhead }: Props): Re
         {answer}
       </Text>
       <Text variant="strong" color="white" className="text-center">
-        {explanation()}
+        {getExplanation()}
       </Text>
       {status === 'approved' && resolvedAt && <ApprovalAge since={resolvedAt} />}
     </View>
