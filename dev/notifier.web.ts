@@ -14,7 +14,7 @@ export function createDevNotifier(): Notifier {
     },
     show: ({ title }) => setTitle(`(!) ${title}`),
     dismiss: () => setTitle('Duovink'),
-    onTap: () => {},
+    setHandlers: () => {},
     stayRunning: async () => {},
     obstacle: async () => null,
     mendObstacle: async () => {},

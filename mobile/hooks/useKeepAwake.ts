@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { requestsIn } from '../stores/request-store';
 import { inBackground } from '../utils/in-background';
+import { useServerTime } from './useServerTime';
 import { useRequests, useStores } from './useStores';
 
 const KEEP_AWAKE_TAG = 'duovink';
@@ -15,9 +16,13 @@ const KEEP_AWAKE_TAG = 'duovink';
  */
 export function useKeepAwake(): void {
   const isPreferenceEnabled = useStore(useStores().preferences, (state) => state.keepAwake);
-  const hasOpenRequest = useRequests(({ views }) =>
-    requestsIn(views).some(({ status }) => !isFinal(status))
+  const openDeadlines = useRequests(({ views }) =>
+    requestsIn(views)
+      .filter(({ status }) => !isFinal(status))
+      .map(({ deadlineAt }) => Date.parse(deadlineAt))
   );
+  // Offline, a request never becomes final in the store, so its deadline is checked too.
+  const hasOpenRequest = useServerTime((now) => openDeadlines.some((deadline) => now < deadline));
   const shouldKeepAwake = Platform.OS !== 'web' && (isPreferenceEnabled || hasOpenRequest);
 
   useEffect(() => {

@@ -15,6 +15,7 @@ import { inBackground } from '../utils/in-background';
 
 const ALERTS = 'alerts';
 const SERVICE = 'service';
+const DECLINE_ACTION_ID = 'decline';
 const ANDROID_LOOK = {
   smallIcon: 'ic_notification',
   color: COLORS.primary,
@@ -44,7 +45,10 @@ export function createNotifier(): Notifier {
         await (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings());
     },
 
-    async show({ title, body, requestId, silent, delayMs }, channelName): Promise<void> {
+    async show(
+      { title, body, requestId, silent, delayMs, declineLabel },
+      channelName
+    ): Promise<void> {
       // On screen, a banner about a request would cover the request itself.
       if (requestId && AppState.currentState === 'active') return;
       const channelId = await notifee.createChannel({
@@ -65,6 +69,9 @@ export function createNotifier(): Notifier {
           importance: AndroidImportance.HIGH,
           visibility: AndroidVisibility.PUBLIC,
           lightUpScreen: true,
+          actions: declineLabel
+            ? [{ title: declineLabel, pressAction: { id: DECLINE_ACTION_ID } }]
+            : [],
         },
         ios: silent ? {} : { sound: 'default' },
       };
@@ -81,15 +88,23 @@ export function createNotifier(): Notifier {
     dismiss: (requestId) =>
       requestId ? notifee.cancelNotification(requestId) : notifee.cancelAllNotifications(),
 
-    onTap(handler): void {
-      const open = (notification: Notification | undefined): void => {
-        if (notification?.data?.requestId) handler(String(notification.data.requestId));
-      };
-      const onEvent = async ({ type, detail }: Event): Promise<void> =>
-        open(type === EventType.PRESS ? detail.notification : undefined);
-      notifee.onForegroundEvent(onEvent);
-      notifee.onBackgroundEvent(onEvent);
-      inBackground(notifee.getInitialNotification().then((initial) => open(initial?.notification)));
+    setHandlers({ onOpen, onDecline }): void {
+      async function handleEvent({ type, detail }: Event): Promise<void> {
+        const requestId = detail.notification?.data?.requestId;
+        if (typeof requestId !== 'string') return;
+        if (type === EventType.PRESS) onOpen(requestId);
+        if (type === EventType.ACTION_PRESS && detail.pressAction?.id === DECLINE_ACTION_ID)
+          onDecline(requestId);
+      }
+
+      async function handleLaunchNotification(): Promise<void> {
+        const detail = await notifee.getInitialNotification();
+        if (detail) await handleEvent({ type: EventType.PRESS, detail });
+      }
+
+      notifee.onForegroundEvent(handleEvent);
+      notifee.onBackgroundEvent(handleEvent);
+      inBackground(handleLaunchNotification());
     },
 
     async stayRunning(notice): Promise<void> {

@@ -32,8 +32,8 @@ export function createNotifier(): Notifier {
       for (const shown of await (await worker()).getNotifications({ tag: requestId }))
         shown.close();
     },
-    onTap(handler): void {
-      if (isSupported) navigator.serviceWorker.onmessage = ({ data }) => handler(data);
+    setHandlers({ onOpen }): void {
+      if (isSupported) navigator.serviceWorker.onmessage = ({ data }) => onOpen(data);
     },
     stayRunning: async () => {},
     obstacle: async () => (navigator.userActivation.hasBeenActive ? null : 'sound'),

@@ -39,7 +39,12 @@ export function startAlerts({
     }
     for (const requestId of current) {
       if (announced.has(requestId)) continue;
-      notify({ title: t('alerts.offerTitle'), body: t('alerts.offerBody'), requestId });
+      notify({
+        title: t('alerts.offerTitle'),
+        body: t('alerts.offerBody'),
+        requestId,
+        declineLabel: t('offer.decline'),
+      });
       if (isChecking) ringer.signal('attention');
     }
     announced = current;
@@ -69,12 +74,21 @@ export function startAlerts({
     }
   }
 
+  function declineOffer(requestId: string): void {
+    const { views, decline } = requests.getState();
+    const offer = offersIn(views).find(({ id }) => id === requestId);
+    if (offer) inBackground(decline(offer));
+  }
+
   requests.subscribe(({ views }, previous) => {
     if (views === previous.views) return;
     followOffers();
     for (const view of Object.values(views)) followOutcome(view, previous.views[view.id]);
   });
-  notifier.onTap((requestId) => requests.setState({ wanted: requestId }));
+  notifier.setHandlers({
+    onOpen: (requestId) => requests.setState({ wanted: requestId }),
+    onDecline: declineOffer,
+  });
   if (notifier.background === 'suspended')
     AppState.addEventListener('change', scheduleDeadlineNotifications);
 }

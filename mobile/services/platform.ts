@@ -28,6 +28,13 @@ export interface SystemNotice {
   silent?: boolean;
   /** Phones only: the OS shows the notification after this delay, even if the app is suspended. */
   delayMs?: number;
+  /** Android only: adds a button with this label, which calls the `onDecline` handler. */
+  declineLabel?: string;
+}
+
+export interface NotificationHandlers {
+  onOpen(requestId: string): void;
+  onDecline(requestId: string): void;
 }
 
 /** Something that the person must mend before alerts are dependable. */
@@ -42,7 +49,7 @@ export interface Notifier {
   show(notice: SystemNotice, channelName: string): Promise<void>;
   /** Without a request, all of them. */
   dismiss(requestId?: string): Promise<void>;
-  onTap(handler: (requestId: string) => void): void;
+  setHandlers(handlers: NotificationHandlers): void;
   /** Keeps the app running in the background under this notice; null stops that. */
   stayRunning(notice: SystemNotice | null): Promise<void>;
   obstacle(): Promise<Obstacle | null>;

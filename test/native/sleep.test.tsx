@@ -63,6 +63,14 @@ describe('auto-lock', () => {
 
     expect(keepAwakeTags.size).toBe(0);
   });
+
+  test('is enabled again after the deadline, even offline', async () => {
+    const { system } = await sendRequest();
+
+    await simulateOfflineSleep(system, 5 * MINUTE);
+
+    expect(keepAwakeTags.size).toBe(0);
+  });
 });
 
 if (Platform.OS === 'ios') {

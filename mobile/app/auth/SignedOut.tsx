@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { CodeScreen } from './CodeScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { SignInScreen } from './SignInScreen';
@@ -12,11 +13,15 @@ export interface AuthProps {
 }
 
 export function SignedOut(): ReactNode {
-  const [{ step, email }, setPlace] = useState<{ step: AuthStep; email: string }>({
+  const [{ step, email }, setAuthState] = useState<{ step: AuthStep; email: string }>({
     step: 'sign-in',
     email: '',
   });
-  const props: AuthProps = { email, goTo: (next, typed) => setPlace({ step: next, email: typed }) };
+  const props: AuthProps = {
+    email,
+    goTo: (next, typed) => setAuthState({ step: next, email: typed }),
+  };
+  useHardwareBack(step === 'sign-in' ? null : () => props.goTo('sign-in', email));
   if (step === 'sign-in') return <SignInScreen {...props} />;
   return step === 'forgot' ? (
     <ForgotPasswordScreen {...props} />

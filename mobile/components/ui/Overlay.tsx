@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 
 export interface OverlayProps {
   label: string;
@@ -9,13 +10,7 @@ export interface OverlayProps {
 
 /** Not a Modal: iOS cannot present one while another is still closing. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
   return (
     <View
       role="dialog"
