@@ -105,6 +105,16 @@ export const requests = pgTable(
     index('requests_by_checker')
       .on(table.checkerId, table.createdAt, table.seq)
       .where(sql`checker_id is not null`),
-    index('requests_by_team').on(table.teamId, table.createdAt, table.seq),
+    // The columns after `seq` let the overview use an index-only scan.
+    index('requests_by_team').on(
+      table.teamId,
+      table.createdAt,
+      table.seq,
+      table.status,
+      table.escalated,
+      table.checkerId,
+      table.rejectReason,
+      table.resolvedAt
+    ),
   ]
 );

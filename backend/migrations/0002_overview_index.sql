@@ -1,0 +1,2 @@
+DROP INDEX "requests_by_team";--> statement-breakpoint
+CREATE INDEX "requests_by_team" ON "requests" USING btree ("team_id","created_at","seq","status","escalated","checker_id","reject_reason","resolved_at");
