@@ -18,8 +18,6 @@ export interface SchemaForm<Typed extends FieldValues, Valid> extends UseFormRet
   submit(): void;
   /** Why the last submit failed, unless that stands beside a field. */
   failure: unknown;
-  busy: boolean;
-  hasUnsavedText: boolean;
 }
 
 /** A form that checks its fields with the server's own rules, and keeps what was typed when refused. */
@@ -32,7 +30,6 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
   const [failure, setFailure] = useState<unknown>(null);
   // State would not stop the second tap of a double tap.
   const isUnderway = useRef(false);
-  const { isDirty, isSubmitting } = form.formState;
 
   async function trySave(values: Valid): Promise<void> {
     try {
@@ -54,5 +51,5 @@ export function useSchemaForm<Typed extends FieldValues, Valid>(
       .finally(() => (isUnderway.current = false));
   }
 
-  return { ...form, submit, failure, busy: isSubmitting, hasUnsavedText: isDirty && !isSubmitting };
+  return { ...form, submit, failure };
 }

@@ -135,7 +135,7 @@ export function PrescriptionForm({ header, clientId, prescription }: Props): Rea
         />
       </Card>
       {prescription && <StopOrResume prescription={prescription} />}
-      <LeaveGuard when={form.hasUnsavedText} />
+      <LeaveGuard form={form} />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { PhotoPicker } from '../evidence/PhotoPicker';
 import { ScanButton } from '../evidence/ScanButton';
 import { EarlierVersionNotice } from '../request/EarlierVersionNotice';
 import { PrescriptionDetails, Warnings } from '../request/Warnings';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { Header } from '../ui/Header';
@@ -16,6 +15,7 @@ import { LeaveGuard } from '../ui/LeaveGuard';
 import { MomentField } from '../ui/MomentField';
 import { Failure } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { SubmitButton } from '../ui/Submit';
 import { Text } from '../ui/Text';
 import { Chosen } from './Chosen';
 
@@ -46,13 +46,12 @@ export function DoseStep({ clientRow, onChangeMedicine, ...subject }: Props): Re
               {t(`photos.holdup.${photos.holdup}`)}
             </Text>
           )}
-          <Button
+          <SubmitButton
+            form={form}
             large
             icon="paper-plane"
             label={t('request.send')}
             disabled={!!photos.holdup}
-            busy={form.busy}
-            onPress={form.submit}
           />
         </>
       }>
@@ -112,7 +111,7 @@ export function DoseStep({ clientRow, onChangeMedicine, ...subject }: Props): Re
           autoCorrect
         />
       </Card>
-      <LeaveGuard when={form.hasUnsavedText || (photos.items.length > 0 && !form.busy)} />
+      <LeaveGuard form={form} hasAttachments={photos.items.length > 0} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Pills } from '../ui/Choice';
 import { Field, type Bound } from '../ui/Field';
 import { Failure } from '../ui/Notice';
 import { ButtonRow } from '../ui/Screen';
-import type { Submittable } from '../ui/Submit';
+import { SubmitButton, type SubmitButtonProps } from '../ui/Submit';
 
 /** Free text, with the usual answers one tap away. */
 export function ReasonText<Values extends FieldValues, Valid>({
@@ -30,15 +30,11 @@ export function ReasonText<Values extends FieldValues, Valid>({
   );
 }
 
-interface ActionsProps {
-  form: Submittable;
-  label: string;
-  look?: 'danger';
-  disabled?: boolean;
-  onBack(): void;
-}
-
-export function ReasonActions({ form, onBack, ...confirm }: ActionsProps): ReactNode {
+export function ReasonActions<Values extends FieldValues, Valid>({
+  form,
+  onBack,
+  ...submitProps
+}: SubmitButtonProps<Values, Valid> & { onBack(): void }): ReactNode {
   return (
     <>
       <Failure error={form.failure} />
@@ -50,7 +46,7 @@ export function ReasonActions({ form, onBack, ...confirm }: ActionsProps): React
           label={useT()('common.goBack')}
           onPress={onBack}
         />
-        <Button large className="grow-[2]" busy={form.busy} onPress={form.submit} {...confirm} />
+        <SubmitButton large className="grow-[2]" form={form} {...submitProps} />
       </ButtonRow>
     </>
   );

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStores, useTeam } from '../../hooks/useStores';
 import { useLanguage, useT } from '../../hooks/useWords';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Failure } from '../ui/Notice';
+import { SubmitButton } from '../ui/Submit';
 import { InvitationNotice } from './InvitationNotice';
 import { InviteeFields } from './InviteeFields';
 
@@ -28,12 +28,7 @@ export function AddMember(): ReactNode {
       <InviteeFields form={form} />
       <Failure error={form.failure} />
       {added && <InvitationNotice {...added} />}
-      <Button
-        icon="person-add-outline"
-        label={t('team.add')}
-        busy={form.busy}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} icon="person-add-outline" label={t('team.add')} />
     </Card>
   );
 }
