@@ -37,7 +37,7 @@ export function PagedList<Item extends { id: string | number }>({
       onRefresh={reload}
       refreshing={false}
       windowSize={7}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={6}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       ListHeaderComponent={<View className={`${COLUMN} gap-3 px-4 pb-3 pt-4`}>{top}</View>}
