@@ -1,6 +1,7 @@
+import { floorToMinute } from './calendar';
 import type { CheckRequest, Recent } from './contract/requests';
 import type { RequestState } from './dispatch/state';
-import { MINUTE, TIMING } from './limits';
+import { TIMING } from './limits';
 
 export function isUnrecordedApproval({
   status,
@@ -20,7 +21,7 @@ export function findLaterDose(request: RequestState, { lastDose }: Recent): Rece
 
 /** A time picker has no seconds, so the whole minute of `approvedAt` is in range. */
 export function isGivenAtInRange(givenAt: string, approvedAt: string, now: number): boolean {
-  const approvalMinuteStart = Math.floor(Date.parse(approvedAt) / MINUTE) * MINUTE;
+  const approvalMinuteStart = floorToMinute(Date.parse(approvedAt));
   const givenAtMs = Date.parse(givenAt);
   return approvalMinuteStart <= givenAtMs && givenAtMs <= now;
 }

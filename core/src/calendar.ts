@@ -46,6 +46,10 @@ export function instantOf({ date, time }: WallClock, timeZone: string): number {
   return correct(correct(wanted));
 }
 
+export function floorToMinute(instant: number): number {
+  return Math.floor(instant / MINUTE) * MINUTE;
+}
+
 export function toIso(instant: number): string {
   return new Date(instant).toISOString();
 }

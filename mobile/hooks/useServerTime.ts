@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, wallClock } from '@duovink/core';
+import { floorToMinute, SECOND, wallClock } from '@duovink/core';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useMe, useStores } from './useStores';
 
@@ -32,7 +32,7 @@ export function useHasPassed(instant: string, plusMs = 0): boolean {
 }
 
 export function useThisMinute(): number {
-  return useServerTime((now) => now - (now % MINUTE));
+  return useServerTime(floorToMinute);
 }
 
 export function useToday(): string {

@@ -18,6 +18,12 @@ import { TICKED } from '../support/story';
 const prescribe = (ward, body) =>
   ward.karin.call('changePrescription', { id: ward.prescription.id, body });
 
+async function obtainApproval(requesterPage, checkerPage) {
+  await send(requesterPage);
+  await acceptAndApprove(checkerPage);
+  await sees(requesterPage, 'You may give this dose');
+}
+
 async function scan(page, camera, ...code) {
   await camera.show(...code);
   await tap(page, 'Scan pack');
@@ -225,9 +231,7 @@ test('an approval stops saying "give" once the prescription changes, or an hour 
   anna,
   bram,
 }) => {
-  await send(anna);
-  await acceptAndApprove(bram);
-  await sees(anna, 'You may give this dose');
+  await obtainApproval(anna, bram);
   await system.advance(2 * 3600);
   await anna.reload();
   await sees(anna, 'Checked 2 hours ago');
@@ -243,9 +247,7 @@ test('an approval turns to "Do not administer" when a colleague gets the same do
   anna,
   bram,
 }) => {
-  await send(anna);
-  await acceptAndApprove(bram);
-  await sees(anna, 'You may give this dose');
+  await obtainApproval(anna, bram);
   await system.advance(600);
 
   const { id } = await ward.bram.call('accept', await ward.send({}, ward.cleo));

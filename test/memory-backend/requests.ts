@@ -1,6 +1,7 @@
 import {
   fullView,
   involvedIn,
+  isUnrecordedApproval,
   mayAct,
   maySee,
   openRequest,
@@ -72,8 +73,7 @@ export function requestHandlers(memory: Memory): Handlers {
       wholeList(
         list(
           session,
-          ({ requesterId, status, administration }) =>
-            requesterId === session.user.id && status === 'approved' && !administration
+          (request) => request.requesterId === session.user.id && isUnrecordedApproval(request)
         ).reverse()
       ),
     listHistory: ({ session, query }) => {

@@ -4,22 +4,17 @@ import { screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { TICKED } from '../support/story';
-import { choose, elsewhere, sees, setOnline, startApp, tap, type } from './phone';
+import { choose, elsewhere, fillRequestForm, sees, setOnline, startApp, tap, type } from './phone';
 
 const available = ({ bram }) =>
   bram.call('setAvailability', { body: { availability: 'available' } });
 const requestsOf = async ({ anna }) => (await anna.call('listHistory')).items;
 
-async function prepare() {
-  await tap('New double check', /A\.J\./, /Insuline aspart/);
-  await type('Prepared dose', '8');
-}
-
 test('a requester sends, sees each step, gets her approval and records the dose', async () => {
   const { system, ward } = await startApp('anna', (each) =>
     Promise.all([each.onDuty(each.bram), each.onDuty(each.cleo)])
   );
-  await prepare();
+  await fillRequestForm();
   await tap('Send');
   await sees('3:00');
   const [{ id }] = await requestsOf(ward);
@@ -63,7 +58,7 @@ test('a 409 says "Already taken", and a 401 signs out and empties the keychain',
 
 test('offline or after a timeout nothing is sent, a lost reply is recovered, and expiry is no approval', async () => {
   const { system, ward } = await startApp('anna');
-  await prepare();
+  await fillRequestForm();
   setOnline(false);
   await tap('Send');
   setOnline(true);
@@ -82,7 +77,7 @@ test('offline or after a timeout nothing is sent, a lost reply is recovered, and
 
 test("the scanner's raw text, the picked time and a photo travel along, and no photo file stays", async () => {
   const { ward } = await startApp('anna');
-  await prepare();
+  await fillRequestForm();
   await tap('Scan pack');
   await elsewhere(() =>
     screen.UNSAFE_getByType(CameraView).props.onBarcodeScanned({

@@ -77,6 +77,18 @@ export async function startApp(name, prepare) {
   return { system, ward };
 }
 
+/** Starts the app as Bram and sets him to Available. */
+export async function startAppOnDuty(prepare) {
+  const app = await startApp('bram', prepare);
+  await choose('radio', 'Available');
+  return app;
+}
+
+export async function fillRequestForm() {
+  await tap('New double check', /A\.J\./, /Insuline aspart/);
+  await type('Prepared dose', '8');
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();

@@ -3,20 +3,14 @@ import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import notifee, { AndroidImportance, EventType } from 'react-native-notify-kit';
-import { choose, elsewhere, moveApp, sees, setPermission, startApp, tap } from './phone';
+import { choose, elsewhere, moveApp, sees, setPermission, startAppOnDuty, tap } from './phone';
 
 const { isLooping } = jest.requireMock('expo-audio');
 const notices = () => notifee.displayNotification.mock.calls.map(([notice]) => notice);
 const colleaguesOf = async ({ anna, team }) => (await anna.call('getReach', team)).colleagues;
 
-async function startOnDuty() {
-  const started = await startApp('bram');
-  await choose('radio', 'Available');
-  return started;
-}
-
 test('an offer rings through the mute switch until it is withdrawn', async () => {
-  const { ward } = await startOnDuty();
+  const { ward } = await startAppOnDuty();
   const request = await elsewhere(ward.send);
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true })
@@ -28,7 +22,7 @@ test('an offer rings through the mute switch until it is withdrawn', async () =>
 });
 
 test('a tap on a stale notification says what became of the request', async () => {
-  const { system, ward } = await startOnDuty();
+  const { system, ward } = await startAppOnDuty();
   const { id } = await elsewhere(ward.send);
   await elsewhere(() => system.advance(180));
   await tap('Close');
@@ -40,7 +34,7 @@ test('a tap on a stale notification says what became of the request', async () =
 });
 
 test('refused notifications count as busy until they are allowed', async () => {
-  const { ward } = await startOnDuty();
+  const { ward } = await startAppOnDuty();
   setPermission('DENIED');
   await moveApp('active');
   await sees('Notifications are off');
@@ -53,7 +47,7 @@ test('refused notifications count as busy until they are allowed', async () => {
 
 if (Platform.OS === 'android') {
   test('on duty, a service keeps the app reachable, and an offer in the background names no client', async () => {
-    const { ward } = await startOnDuty();
+    const { ward } = await startAppOnDuty();
     await moveApp('background');
     await elsewhere(ward.send);
     expect(notices()).toMatchObject([
@@ -68,13 +62,13 @@ if (Platform.OS === 'android') {
 
   test('it leads to the battery setting', async () => {
     notifee.isBatteryOptimizationEnabled.mockResolvedValue(true);
-    await startOnDuty();
+    await startAppOnDuty();
     await tap('Open battery settings');
     expect(notifee.openBatteryOptimizationSettings).toHaveBeenCalled();
   });
 } else {
   test('it says that leaving the screen makes one unreachable, and acts on that', async () => {
-    const { ward } = await startOnDuty();
+    const { ward } = await startAppOnDuty();
     await choose('checkbox', 'Keep the screen on');
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
     await moveApp('background');

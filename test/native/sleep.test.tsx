@@ -3,14 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { TICKED } from '../support/story';
-import { elsewhere, moveApp, sees, startApp, tap, type } from './phone';
+import { elsewhere, fillRequestForm, moveApp, sees, startApp, tap } from './phone';
 
 const { activeTags: keepAwakeTags } = jest.requireMock('expo-keep-awake');
 
 async function sendRequest() {
   const { system, ward } = await startApp('anna', ({ onDuty, bram }) => onDuty(bram));
-  await tap('New double check', /A\.J\./, /Insuline aspart/);
-  await type('Prepared dose', '8');
+  await fillRequestForm();
   await tap('Send');
   const [{ id }] = (await ward.anna.call('listOpenRequests')).items;
 

@@ -1,7 +1,7 @@
 import { DeviceEventEmitter } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import { stepsOf } from '../support/story';
-import { choose, elsewhere, moveApp, sees, startApp, tap } from './phone';
+import { elsewhere, moveApp, sees, startApp, startAppOnDuty, tap } from './phone';
 
 function pressNotificationAction(actionTitle) {
   const [notification] = notifee.displayNotification.mock.lastCall;
@@ -11,8 +11,7 @@ function pressNotificationAction(actionTitle) {
 }
 
 test('the notification action declines an offer without opening the app', async () => {
-  const { ward } = await startApp('bram', ({ onDuty, cleo }) => onDuty(cleo));
-  await choose('radio', 'Available');
+  const { ward } = await startAppOnDuty(({ onDuty, cleo }) => onDuty(cleo));
   await moveApp('background');
   const request = await elsewhere(ward.send);
 

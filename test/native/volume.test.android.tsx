@@ -1,13 +1,12 @@
 import { createRinger } from '@duovink/mobile/platform/ringer';
 import { VolumeManager } from 'react-native-volume-manager';
-import { choose, elsewhere, startApp } from './phone';
+import { elsewhere, startAppOnDuty } from './phone';
 
 const getVolume = async () => (await VolumeManager.getVolume()).volume;
 
 async function receiveOffer({ initialVolume }) {
   await VolumeManager.setVolume(initialVolume);
-  const { ward } = await startApp('bram');
-  await choose('radio', 'Available');
+  const { ward } = await startAppOnDuty();
   const request = await elsewhere(ward.send);
   return { cancelRequest: () => ward.anna.call('cancel', request) };
 }

@@ -72,7 +72,8 @@ export function Verdict({ request, status, icon, ground, isGoAhead }: Props): Re
   const answer = request.outdated
     ? t('result.doNotGive')
     : t(status === 'expired' ? 'result.expired' : `status.${status}`);
-  useAnnouncement(`${answer}. ${getExplanation()}`);
+  const explanation = getExplanation();
+  useAnnouncement(`${answer}. ${explanation}`);
   return (
     <View role="alert" className={`-mt-0.5 items-center gap-1 px-4 pb-6 ${ground}`}>
       <Icon name={icon} size={72} color="white" />
@@ -80,7 +81,7 @@ export function Verdict({ request, status, icon, ground, isGoAhead }: Props): Re
         {answer}
       </Text>
       <Text variant="strong" color="white" className="text-center">
-        {getExplanation()}
+        {explanation}
       </Text>
       {status === 'approved' && resolvedAt && <ApprovalAge since={resolvedAt} />}
     </View>
